@@ -1,0 +1,1 @@
+"""Bytes in, invoice fields out. Imports no database, HTTP or Celery code."""
