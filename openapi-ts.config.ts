@@ -1,0 +1,8 @@
+import { defineConfig } from "@hey-api/openapi-ts";
+
+export default defineConfig({
+  input: "./server/openapi.json",
+  output: { path: "api/generated", entryFile: false },
+  plugins: ["@hey-api/typescript"],
+  logs: { file: false },
+});
