@@ -1,0 +1,17 @@
+export type BiometricKind = "face" | "fingerprint";
+
+/** "unavailable" means no sensor, no enrolled biometric, or no permission. */
+export type BiometricResult =
+  "success" | "failed" | "cancelled" | "locked_out" | "unavailable";
+
+export interface BiometricPrompt {
+  message: string;
+  cancelLabel: string;
+}
+
+export interface Biometrics {
+  /** Resolves to null when no biometric is enrolled. */
+  getEnrolledKind(): Promise<BiometricKind | null>;
+  /** Shows the system prompt, which never accepts the device passcode. */
+  authenticate(prompt: BiometricPrompt): Promise<BiometricResult>;
+}

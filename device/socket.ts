@@ -1,0 +1,17 @@
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also called after a failed connection attempt, and after `close`. */
+  onClose(code: number): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+/** Opens a WebSocket to `path` (such as "/events") on the server. */
+export type SocketFactory = (
+  path: string,
+  listeners: SocketListeners,
+) => Socket;
