@@ -1,0 +1,62 @@
+"""Reads the Saudi e-invoice QR code: Base64 of tag-length-value (TLV) records."""
+
+import base64
+from collections.abc import Iterator
+
+from raseed.extraction.einvoice.model import EInvoice
+from raseed.extraction.parsing.dates import find_dates
+from raseed.extraction.parsing.numbers import parse_amount
+from raseed.extraction.parsing.text import normalize_text
+
+VENDOR_NAME_TAG = 1
+VENDOR_TAX_NO_TAG = 2
+TIMESTAMP_TAG = 3
+TOTAL_TAG = 4
+TAX_TAG = 5
+REQUIRED_TAGS = frozenset({VENDOR_NAME_TAG, VENDOR_TAX_NO_TAG, TIMESTAMP_TAG, TOTAL_TAG, TAX_TAG})
+BER_LENGTH_SIZE_BY_PREFIX = {0x81: 1, 0x82: 2}
+
+
+def parse_qr_payload(payload: str) -> EInvoice | None:
+    """Return None if `payload` is anything else, such as a URL."""
+    try:
+        # Some generators omit the padding; b64decode ignores any excess.
+        content = base64.b64decode(payload + "==")
+    except ValueError:
+        return None
+    records = _read_records(content, REQUIRED_TAGS)
+    if records is None:
+        return None
+
+    values = {tag: normalize_text(value.decode(errors="ignore")) for tag, value in records.items()}
+    dates = find_dates(values[TIMESTAMP_TAG])
+    return EInvoice(
+        source="qr",
+        vendor_name=values[VENDOR_NAME_TAG] or None,
+        vendor_tax_no=values[VENDOR_TAX_NO_TAG] or None,
+        invoice_date=dates[0].day_first if dates else None,
+        total=parse_amount(values[TOTAL_TAG]),
+        tax=parse_amount(values[TAX_TAG]),
+    )
+
+
+def _read_records(content: bytes, tags: frozenset[int]) -> dict[int, bytes] | None:
+    """Read one record for each of `tags`, in any order. The signature after them is ignored."""
+    if not tags:
+        return {}
+    if len(content) < 2 or content[0] not in tags:
+        return None
+    tag = content[0]
+    for start, length in _iterate_value_spans(content):
+        end = start + length
+        other_records = _read_records(content[end:], tags - {tag})
+        if end <= len(content) and other_records is not None:
+            return {tag: content[start:end], **other_records}
+    return None
+
+
+def _iterate_value_spans(record: bytes) -> Iterator[tuple[int, int]]:
+    """Yield each possible (offset, length): 0x81 is either the length 129 or a BER prefix."""
+    if size := BER_LENGTH_SIZE_BY_PREFIX.get(record[1]):
+        yield 2 + size, int.from_bytes(record[2 : 2 + size])
+    yield 2, record[1]

@@ -1,0 +1,115 @@
+"""Finds Gregorian and Hijri dates in normalized text."""
+
+import re
+from dataclasses import dataclass
+from datetime import date
+
+from hijridate import Hijri
+
+from raseed.extraction.parsing.text import fold_text
+from raseed.extraction.parsing.vocabulary import load_vocabulary
+
+GREGORIAN_YEARS = range(2000, 2060)
+HIJRI_YEARS = range(1421, 1482)
+
+
+def _load_month_numbers(calendar: str) -> dict[str, int]:
+    months = load_vocabulary("months")[calendar]
+    return {
+        fold_text(name).replace(" ", ""): number
+        for number, names in enumerate(months, start=1)
+        for name in names.split(",")
+    }
+
+
+GREGORIAN_MONTH_BY_NAME = _load_month_numbers("gregorian")
+HIJRI_MONTH_BY_NAME = _load_month_numbers("hijri")
+
+MONTH_NAMES = sorted(GREGORIAN_MONTH_BY_NAME | HIJRI_MONTH_BY_NAME, key=len, reverse=True)
+NAMED_MONTH = f"(?P<month>{'|'.join(' ?'.join(name) for name in MONTH_NAMES)})"
+NUMERIC_MONTH = "(?P<month>[0-9]{1,2})"
+DAY = "(?P<day>[0-9]{1,2})"
+LONG_YEAR = "(?P<year>(?:20|14)[0-9]{2})"
+YEAR = "(?P<year>(?:20|14)[0-9]{2}|[0-9]{2})"
+SEPARATOR = " ?(?P<separator>[-/.]) ?"
+SAME_SEPARATOR = " ?(?P=separator) ?"
+GAP = "(?:st|nd|rd|th|er)?(?: de | of |[-/., ،]{0,3})"
+START = "(?<![0-9])(?<![0-9][-/.])"
+# OCR often drops the space between a date and its time.
+END = "(?:(?![0-9]|[:/][0-9])|(?=[0-2]?[0-9]:[0-5][0-9]))"
+
+AMBIGUOUS_PATTERN = re.compile(f"{START}{DAY}{SEPARATOR}{NUMERIC_MONTH}{SAME_SEPARATOR}{YEAR}{END}")
+DATE_PATTERNS = (
+    re.compile(f"{START}{LONG_YEAR}{SEPARATOR}{NUMERIC_MONTH}{SAME_SEPARATOR}{DAY}{END}"),
+    AMBIGUOUS_PATTERN,
+    re.compile(f"{START}{LONG_YEAR}[-/ ]{NAMED_MONTH}[-/ ]{DAY}{END}"),
+    re.compile(f"{NAMED_MONTH}{GAP}{DAY}{GAP}{LONG_YEAR}{END}"),
+    re.compile(f"{START}{DAY}{GAP}{NAMED_MONTH}{GAP}{YEAR}{END}"),
+    re.compile(f"(?<![a-z]){NAMED_MONTH}{GAP}{DAY}{GAP}{YEAR}(?<![^0-9]20[0-9]{{2}}){END}"),
+)
+YEAR_DIGITS_PATTERN = re.compile("[0-9]{2}")
+
+
+@dataclass(frozen=True)
+class DateMatch:
+    """Both readings of a date. They are equal unless the day and the month can be swapped."""
+
+    day_first: date
+    month_first: date
+    is_hijri: bool
+    proves_day_first: bool
+    proves_month_first: bool
+    text_before: str
+
+
+def find_dates(text: str) -> list[DateMatch]:
+    """Return the valid dates in `text` in order, converted to the Gregorian calendar."""
+    if not YEAR_DIGITS_PATTERN.search(text):
+        return []
+    text = fold_text(text)
+    matches = [match for pattern in DATE_PATTERNS for match in pattern.finditer(text)]
+    dates = []
+    previous_end = 0
+    for match in sorted(matches, key=lambda match: match.start()):
+        parsed_date = _parse_match(match, text[previous_end : match.start()])
+        if parsed_date and match.start() >= previous_end:
+            dates.append(parsed_date)
+            previous_end = match.end()
+    return dates
+
+
+def _parse_match(match: re.Match[str], text_before: str) -> DateMatch | None:
+    year = int(match["year"]) + (GREGORIAN_YEARS.start if len(match["year"]) == 2 else 0)
+    is_hijri = year in HIJRI_YEARS
+    month = _parse_month(match["month"], is_hijri)
+    day = int(match["day"])
+
+    is_swappable = match.re is AMBIGUOUS_PATTERN and not is_hijri
+    day_first = _build_date(year, month, day)
+    month_first = _build_date(year, day, month) if is_swappable else day_first
+    valid_date = day_first or month_first
+    if valid_date is None:
+        return None
+    return DateMatch(
+        day_first=valid_date,
+        month_first=month_first or valid_date,
+        is_hijri=is_hijri,
+        proves_day_first=month_first is None,
+        proves_month_first=day_first is None,
+        text_before=text_before,
+    )
+
+
+def _parse_month(text: str, is_hijri: bool) -> int:
+    """Return 0, an invalid month, for a name from the other calendar."""
+    month_by_name = HIJRI_MONTH_BY_NAME if is_hijri else GREGORIAN_MONTH_BY_NAME
+    return int(text) if text.isdigit() else month_by_name.get(text.replace(" ", ""), 0)
+
+
+def _build_date(year: int, month: int, day: int) -> date | None:
+    try:
+        if year in HIJRI_YEARS:
+            return date(*Hijri(year, month, day).to_gregorian().datetuple())
+        return date(year, month, day) if year in GREGORIAN_YEARS else None
+    except ValueError:
+        return None

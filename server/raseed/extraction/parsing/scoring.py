@@ -1,0 +1,46 @@
+"""Turns the evidence for each candidate value into a choice and a confidence.
+
+Each field module names its kinds of evidence and gives them weights. A candidate's score is the
+sum of its weights. Its confidence is the softmax of that score among all candidates and the
+alternative that none is right, so both weak evidence and a strong rival lower it.
+"""
+
+import math
+from collections.abc import Mapping, Set
+from dataclasses import dataclass
+from typing import Generic, TypeVar
+
+Value = TypeVar("Value")
+
+# A candidate without a rival needs a score of 2.5 for the prefill confidence of 0.6.
+NO_CANDIDATE_SCORE = 2.0
+MAX_PRINT_CONFIDENCE = 0.98
+
+
+@dataclass(frozen=True)
+class FieldValue(Generic[Value]):
+    value: Value
+    confidence: float
+    evidence: tuple[str, ...]
+
+
+def select_candidate(
+    evidence_by_value: Mapping[Value, Set[str]], weights: Mapping[str, float]
+) -> FieldValue[Value] | None:
+    """Return the candidate with the highest score; the first one wins a tie."""
+    if not evidence_by_value:
+        return None
+    scores = {value: sum_weights(names, weights) for value, names in evidence_by_value.items()}
+    best_value = max(scores, key=scores.__getitem__)
+    denominator = sum(math.exp(score) for score in (*scores.values(), NO_CANDIDATE_SCORE))
+    confidence = min(math.exp(scores[best_value]) / denominator, MAX_PRINT_CONFIDENCE)
+    return FieldValue(best_value, confidence, tuple(sorted(evidence_by_value[best_value])))
+
+
+def sum_weights(evidence: Set[str], weights: Mapping[str, float]) -> float:
+    return math.fsum(weights[name] for name in evidence)
+
+
+def collect_evidence(**conditions: bool) -> set[str]:
+    """Return the names of the `conditions` that are true."""
+    return {name for name, is_true in conditions.items() if is_true}

@@ -1,0 +1,42 @@
+"""Unicode normalization of extracted text."""
+
+import re
+import unicodedata
+
+ARABIC_NUMBER_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--")
+LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "ـ'’")
+WORD_PATTERN = re.compile(r"[^\W\d_]+|#")
+ARABIC_LETTER_PATTERN = re.compile("[ء-ي]")
+
+
+def normalize_text(text: str) -> str:
+    """Return `text` in NFKC, with Western digits, single spaces and no control characters."""
+    text = " ".join(unicodedata.normalize("NFKC", text).split())
+    if not text.isprintable():
+        text = " ".join("".join(filter(str.isprintable, text)).split())
+    return text.translate(ARABIC_NUMBER_TRANSLATION)
+
+
+def fold_text(text: str) -> str:
+    """Remove case, diacritics and the Arabic spelling variants that writers and OCR confuse."""
+    if not text.isascii():
+        characters = unicodedata.normalize("NFKD", text)
+        text = "".join(item for item in characters if not unicodedata.combining(item))
+    return text.casefold().translate(LETTER_FOLDING_TRANSLATION)
+
+
+def split_words(text: str) -> list[str]:
+    """Return the folded words of `text`, without digits or punctuation. "#" counts as a word."""
+    return WORD_PATTERN.findall(fold_text(text))
+
+
+def count_letters(text: str) -> int:
+    return sum(map(str.isalpha, text))
+
+
+def count_digits(text: str) -> int:
+    return sum(map(str.isdigit, text))
+
+
+def has_arabic_letters(text: str) -> bool:
+    return ARABIC_LETTER_PATTERN.search(text) is not None

@@ -1,0 +1,97 @@
+"""The labels and keywords in this directory's TOML files, and how text is matched against them."""
+
+import re
+import tomllib
+from collections.abc import Iterable, Sequence
+from functools import cache, lru_cache
+from importlib.resources import files
+
+from rapidfuzz import process
+from rapidfuzz.distance import Levenshtein
+
+from raseed.extraction.parsing.text import split_words
+
+ARABIC_ARTICLE_PATTERN = re.compile("^ال(?=...)")
+# A shorter phrase must be a whole word; a longer one also matches where OCR dropped the spaces.
+MIN_SUBSTRING_LENGTH = 5
+MIN_CORRECTABLE_WORD_LENGTH = 5
+SPELLING_VOCABULARIES = ("amounts", "identifiers", "document")
+SPELLING_CACHE_SIZE = 8192
+
+
+class PhraseSet:
+    """Phrases to search for in keys made by `build_key`."""
+
+    def __init__(self, phrases: Iterable[str]) -> None:
+        longest_first = sorted(phrases, key=len, reverse=True)
+        self.pattern = re.compile("|".join(map(_build_phrase_pattern, longest_first)))
+
+    def occurs_in(self, key: str) -> bool:
+        return self.pattern.search(key) is not None
+
+    def starts(self, key: str) -> bool:
+        return self.pattern.match(key) is not None
+
+    def remove_from(self, key: str) -> str:
+        return " ".join(self.pattern.sub(" ", key).split())
+
+
+@cache
+def load_vocabulary(name: str) -> dict[str, list[str]]:
+    return tomllib.loads(files(__name__).joinpath(f"{name}.toml").read_text("utf-8"))
+
+
+@cache
+def load_phrases(vocabulary_name: str, *list_names: str) -> PhraseSet:
+    vocabulary = load_vocabulary(vocabulary_name)
+    return PhraseSet(phrase for name in list_names for phrase in vocabulary[name])
+
+
+def find_list_name(
+    keys: Iterable[str], vocabulary_name: str, list_names: Sequence[str]
+) -> str | None:
+    """Return the first of `list_names` with a phrase in the first of `keys` that has any."""
+    for key in keys:
+        for name in list_names:
+            if load_phrases(vocabulary_name, name).occurs_in(key):
+                return name
+    return None
+
+
+def build_key(text: str) -> str:
+    """Return the folded words of `text`, with one-letter OCR errors in labels corrected."""
+    return " ".join(map(_correct_spelling, _split_stems(text)))
+
+
+def _split_stems(text: str) -> list[str]:
+    return [ARABIC_ARTICLE_PATTERN.sub("", word) for word in split_words(text)]
+
+
+def _build_phrase_pattern(phrase: str) -> str:
+    stems = _split_stems(phrase)
+    pattern = " ?".join(stems)
+    is_substring = phrase.isascii() and len("".join(stems)) >= MIN_SUBSTRING_LENGTH
+    # The lookbehind follows the first letter, which lets `re` skip to that letter.
+    return pattern if is_substring else rf"{pattern[0]}(?<!\S.){pattern[1:]}(?!\S)"
+
+
+@cache
+def _load_known_words() -> list[str]:
+    phrases = (
+        phrase
+        for name in SPELLING_VOCABULARIES
+        for phrase_list in load_vocabulary(name).values()
+        for phrase in phrase_list
+    )
+    stems = dict.fromkeys(stem for phrase in phrases for stem in _split_stems(phrase))
+    return [stem for stem in stems if len(stem) >= MIN_CORRECTABLE_WORD_LENGTH]
+
+
+@lru_cache(maxsize=SPELLING_CACHE_SIZE)
+def _correct_spelling(word: str) -> str:
+    if len(word) < MIN_CORRECTABLE_WORD_LENGTH - 1:
+        return word
+    match = process.extractOne(
+        word, _load_known_words(), scorer=Levenshtein.distance, score_cutoff=1
+    )
+    return match[0] if match else word
