@@ -1,0 +1,81 @@
+"""Extracts the fields of a file from its sources, the cheapest and most exact first."""
+
+import re
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import Literal
+
+import pypdfium2 as pdfium
+from cv2.typing import MatLike
+
+from raseed.extraction.einvoice.model import EInvoice
+from raseed.extraction.einvoice.qr import parse_qr_payload
+from raseed.extraction.einvoice.ubl import parse_ubl
+from raseed.extraction.images import decode_image
+from raseed.extraction.lines import TextLine
+from raseed.extraction.ocr.page import recognize_page
+from raseed.extraction.parsing.fields import parse_fields
+from raseed.extraction.pdf import iterate_pages, open_pdf, read_attachments, render_grayscale_page
+from raseed.extraction.pdf_text import is_usable_text_layer, read_text_lines
+from raseed.extraction.qr_codes import read_qr_payloads
+from raseed.extraction.result import ExtractionResult
+
+PDF_SIGNATURE = b"%PDF-"
+MAX_PDF_SIGNATURE_OFFSET = 1024
+SCANNED_PAGE_PIXEL_COUNT = 8_700_000  # A4 at 300 DPI
+TEXT_PAGE_PIXEL_COUNT = 2_200_000  # A4 at 150 DPI
+SAUDI_TAX_NO_PATTERN = re.compile(r"[3٣]\d{13}[3٣]")
+
+
+@dataclass(frozen=True, slots=True)
+class DocumentContent:
+    lines: list[TextLine]
+    einvoice: EInvoice | None
+    line_source: Literal["text", "ocr"]
+
+
+def extract_fields(
+    content: bytes, *, company_tax_no: str | None = None, company_name: str | None = None
+) -> ExtractionResult:
+    """Read the JPEG, PNG or PDF file in `content`.
+
+    `company_tax_no` and `company_name` identify the buyer, who is never returned as the vendor.
+    Raises UnreadableFileError or NoInvoiceError.
+    """
+    document = read_document(content)
+    return parse_fields(
+        document.lines, document.einvoice, document.line_source, company_tax_no, company_name
+    )
+
+
+def read_document(content: bytes) -> DocumentContent:
+    if PDF_SIGNATURE in content[:MAX_PDF_SIGNATURE_OFFSET]:
+        with open_pdf(content) as document:
+            return _read_pdf(document)
+    image = decode_image(content)
+    return DocumentContent(recognize_page(image), _read_qr_einvoice(image), "ocr")
+
+
+def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
+    einvoice = _get_first_einvoice(map(parse_ubl, read_attachments(document)))
+    lines: list[TextLine] = []
+    line_source: Literal["text", "ocr"] = "text"
+    for page_index, page in enumerate(iterate_pages(document)):
+        page_lines = read_text_lines(page, page_index)
+        if not is_usable_text_layer(page_lines):
+            image = render_grayscale_page(page, SCANNED_PAGE_PIXEL_COUNT)
+            einvoice = einvoice or _read_qr_einvoice(image)
+            page_lines = recognize_page(image, page_index)
+            line_source = "ocr"
+        elif not einvoice and any(SAUDI_TAX_NO_PATTERN.search(line.text) for line in page_lines):
+            einvoice = _read_qr_einvoice(render_grayscale_page(page, TEXT_PAGE_PIXEL_COUNT))
+        lines += page_lines
+    return DocumentContent(lines, einvoice, line_source)
+
+
+def _read_qr_einvoice(image: MatLike) -> EInvoice | None:
+    return _get_first_einvoice(map(parse_qr_payload, read_qr_payloads(image)))
+
+
+def _get_first_einvoice(candidates: Iterable[EInvoice | None]) -> EInvoice | None:
+    return next(filter(None, candidates), None)

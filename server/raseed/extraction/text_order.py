@@ -1,0 +1,25 @@
+"""Converts text from the order in which it is printed to the order in which it is read."""
+
+import re
+
+ARABIC_LETTER_PATTERN = re.compile("[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]")
+
+_LATIN_LETTERS = "A-Za-z\u00c0-\u024f"
+_ALPHANUMERIC = rf"[\d{_LATIN_LETTERS}]"
+_TOKEN = rf"{_ALPHANUMERIC}+(?:[-.,:/_@&'٫٬،]+{_ALPHANUMERIC}+)*[%٪]?"
+# A Latin word keeps the tokens after it in its run; a number among Arabic words stands alone.
+_LEFT_TO_RIGHT_RUN = rf"(?=\d*[{_LATIN_LETTERS}]){_TOKEN}(?:[-.,:&# ]+{_TOKEN})*|{_TOKEN}"
+_SEGMENT_PATTERN = re.compile(rf"{_LEFT_TO_RIGHT_RUN}|.")
+_MIRRORED_BRACKETS = str.maketrans("()[]", ")(][")
+
+
+def has_arabic_letters(text: str) -> bool:
+    return ARABIC_LETTER_PATTERN.search(text) is not None
+
+
+def convert_to_logical_order(visual_text: str) -> str:
+    """Reorder `visual_text`, whose characters run from the left of the page to the right."""
+    if not has_arabic_letters(visual_text):
+        return visual_text
+    segments = _SEGMENT_PATTERN.findall(visual_text)
+    return "".join(reversed(segments)).translate(_MIRRORED_BRACKETS)
