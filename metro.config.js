@@ -4,5 +4,7 @@ const config = getDefaultConfig(__dirname);
 
 // Drizzle's generated migrations import .sql files.
 config.resolver.sourceExts.push("sql");
+// Metro would otherwise crawl and watch the server's Python environment.
+config.resolver.blockList.push(/[\\/]\.(venv|mypy_cache)([\\/].*)?$/);
 
 module.exports = config;

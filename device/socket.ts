@@ -15,3 +15,15 @@ export type SocketFactory = (
   path: string,
   listeners: SocketListeners,
 ) => Socket;
+
+export function createSocketFactory(apiUrl: string): SocketFactory {
+  const baseUrl = apiUrl.replace(/^http/, "ws").replace(/\/$/, "");
+
+  return (path, listeners) => {
+    const socket = new WebSocket(baseUrl + path);
+    socket.onopen = () => listeners.onOpen();
+    socket.onmessage = (event) => listeners.onMessage(event.data);
+    socket.onclose = (event) => listeners.onClose(event.code);
+    return socket;
+  };
+}

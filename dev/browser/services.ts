@@ -1,0 +1,56 @@
+import { createFakeHaptics } from "@/dev/fakes/haptics";
+import { FakeTabBar } from "@/dev/fakes/tab-bar";
+import { getDeviceLanguages } from "@/device/expo/device-languages";
+import { createSqlConnection } from "@/device/expo/sql-connection";
+import type { Services } from "@/device/services";
+
+import { appState, clock } from "./app-state";
+import { createBrowserCamera } from "./camera";
+import { createConnectivity } from "./connectivity";
+import { DatePicker } from "./date-picker";
+import { API_URL_STORAGE_KEY } from "./device-api";
+import { openDevicePanel } from "./device-panel";
+import { dialogs } from "./dialogs";
+import { createBrowserFiles } from "./files";
+import { createBrowserLayoutDirection } from "./layout-direction";
+import { pickers } from "./pickers";
+import { switches } from "./switches";
+
+export async function createBrowserServices(): Promise<Services> {
+  const apiUrl =
+    localStorage.getItem(API_URL_STORAGE_KEY) ??
+    process.env.EXPO_PUBLIC_API_URL;
+  if (!apiUrl) {
+    throw new Error(
+      "EXPO_PUBLIC_API_URL is not set. Start the preview with `npm run dev`.",
+    );
+  }
+
+  return {
+    ...createConnectivity(apiUrl),
+    appState,
+    biometrics: {
+      getEnrolledKind: async () => "fingerprint",
+      authenticate: async () =>
+        switches.getValue().isBiometricFailing ? "failed" : "success",
+    },
+    camera: await createBrowserCamera(),
+    clock,
+    createUuid: () => crypto.randomUUID(),
+    DatePicker,
+    dialogs,
+    files: await createBrowserFiles(),
+    getDeviceLanguages,
+    haptics: createFakeHaptics(),
+    layoutDirection: createBrowserLayoutDirection(),
+    pickers,
+    secureStore: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+    sqlConnection: createSqlConnection(),
+    systemSettings: { open: async () => openDevicePanel() },
+    TabBar: FakeTabBar,
+  };
+}

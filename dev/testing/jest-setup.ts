@@ -1,0 +1,27 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+
+configure({ asyncUtilTimeout: 20_000 });
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-reanimated", () =>
+  jest.requireActual("react-native-reanimated/mock"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+// FlashList renders no row without measurements. Its own jestSetup.js mocks this
+// module too, but in 2.0.2 it also replaces FlashList with a missing export.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
+  ...jest.requireActual(
+    "@shopify/flash-list/dist/recyclerview/utils/measureLayout",
+  ),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 2400 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2400 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
+}));
