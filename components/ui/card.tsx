@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Touchable } from "@/components/ui/touchable";
+import { useTheme } from "@/hooks/use-theme";
+
+type CardProps = {
+  children: ReactNode;
+  /** Makes the whole card one button. */
+  onPress?: () => void;
+  "aria-label"?: string;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function Card({ onPress, style, ...props }: CardProps): ReactElement {
+  const { colors } = useTheme();
+  const cardStyle = [styles.card, { backgroundColor: colors.card }, style];
+  return onPress ? (
+    <Touchable onPress={onPress} style={cardStyle} {...props} />
+  ) : (
+    <View style={cardStyle} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: 16, borderCurve: "continuous", padding: 16 },
+});

@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { MIN_TARGET_SIZE } from "@/hooks/use-theme";
+
+/** Pops the current screen, or opens the Advances list when there is no history. */
+export function navigateBack(): void {
+  if (router.canGoBack()) {
+    router.back();
+  } else {
+    router.replace("/");
+  }
+}
+
+type HeaderProps = {
+  title?: string;
+  subtitle?: string;
+  /** `close` is for sheets. */
+  leading?: "back" | "close";
+  trailing?: ReactNode;
+};
+
+export function Header({
+  title,
+  subtitle,
+  leading = "back",
+  trailing,
+}: HeaderProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon={leading === "back" ? "arrow-left" : "x"}
+        label={t(`common.${leading}`)}
+        onPress={navigateBack}
+      />
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text role="heading" variant="headline" isCentered numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="detail" color="mutedText" isCentered numberOfLines={1}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: 56,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+  },
+  titles: { flex: 1 },
+  trailing: { minWidth: MIN_TARGET_SIZE },
+});
