@@ -1,0 +1,45 @@
+import { Mutex } from "async-mutex";
+import { sql } from "drizzle-orm";
+import type { ExpoSQLiteDatabase } from "drizzle-orm/expo-sqlite";
+import { migrate } from "drizzle-orm/expo-sqlite/migrator";
+import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
+import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
+
+import type { SqlConnection } from "@/device/sql-connection";
+
+import migrations from "./migrations/migrations";
+
+/** Runs queries. Valid only inside a callback of `Database`. */
+export type Executor = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+
+type Operation<Result> = (executor: Executor) => Promise<Result>;
+
+/**
+ * Operations run one at a time. All share one connection, so a statement that
+ * overlapped a transaction would read its uncommitted rows or be rolled back with it.
+ */
+export interface Database {
+  read<Result>(operation: Operation<Result>): Promise<Result>;
+  /** Runs `operation` in a transaction. */
+  write<Result>(operation: Operation<Result>): Promise<Result>;
+}
+
+export async function openDatabase(
+  connection: SqlConnection,
+): Promise<Database> {
+  const executor = drizzle(async (statement, parameters, method) => {
+    const rows = await connection.execute(statement, parameters);
+    return { rows: method === "get" ? rows[0] : rows };
+  });
+  // Without this pragma, wiped rows stay readable in the file's free pages.
+  await executor.run(sql`PRAGMA secure_delete = ON`);
+  // The proxy driver's own migrator imports node:fs. This one accepts any SQLite driver.
+  await migrate(executor as unknown as ExpoSQLiteDatabase, migrations);
+
+  const mutex = new Mutex();
+  return {
+    read: (operation) => mutex.runExclusive(() => operation(executor)),
+    write: (operation) =>
+      mutex.runExclusive(() => executor.transaction(operation)),
+  };
+}

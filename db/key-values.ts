@@ -1,0 +1,42 @@
+import type { Employee } from "@/api/generated/types.gen";
+
+import type { Executor } from "./database";
+import { keyValues } from "./schema";
+
+/** Preferences of this installation. */
+export type Settings = {
+  language: Employee["locale"];
+  isBiometricEnabled: boolean;
+  wasBiometricOffered: boolean;
+  biometricFailureCount: number;
+};
+
+export type StoredSession = { employee: Employee; expiresAt: string };
+
+type StoredValues = {
+  settings: Partial<Settings>;
+  session: StoredSession;
+  lastPull: {
+    completedAt: number;
+    expenseCursor?: string;
+    advanceCursor?: string;
+  };
+};
+
+export async function readStoredValues(
+  executor: Executor,
+): Promise<Partial<StoredValues>> {
+  const rows = await executor.select().from(keyValues);
+  return Object.fromEntries(rows.map(({ key, value }) => [key, value]));
+}
+
+export async function writeStoredValue<Key extends keyof StoredValues>(
+  executor: Executor,
+  key: Key,
+  value: StoredValues[Key],
+): Promise<void> {
+  await executor
+    .insert(keyValues)
+    .values({ key, value })
+    .onConflictDoUpdate({ target: keyValues.key, set: { value } });
+}

@@ -1,0 +1,114 @@
+import { ApiError } from "@/api/errors";
+import type { ExpenseView } from "@/db/expense-view";
+import {
+  deleteDocumentRows,
+  listReleasableDocuments,
+  readExpenseState,
+  writeExpenseStates,
+} from "@/db/expenses";
+
+import type { SessionContext, SyncContext } from "./context";
+
+/** The image of one PDF page, or without `pageNumber` the photo itself. */
+type PageImage = { path: string; pageNumber?: number };
+
+function getDownloadDirectory(documentId: string): string {
+  return `downloads/${documentId}`;
+}
+
+/** Returns no image for a PDF until the extraction job has rendered its pages. */
+export function listPageImages({
+  document,
+  isExtractionFinished,
+}: ExpenseView): PageImage[] {
+  const directory = getDownloadDirectory(document.id);
+  if (document.mimeType !== "application/pdf") {
+    const extension = document.mimeType === "image/png" ? "png" : "jpg";
+    return [
+      { path: document.thumbnailPath ?? `${directory}/photo.${extension}` },
+    ];
+  }
+  const pageCount = isExtractionFinished ? (document.pages ?? 0) : 0;
+  return Array.from({ length: pageCount }, (_, index) => ({
+    path: `${directory}/${index + 1}.jpg`,
+    pageNumber: index + 1,
+  }));
+}
+
+async function downloadPageImage(
+  context: SessionContext,
+  expense: ExpenseView,
+  { path, pageNumber }: PageImage,
+): Promise<void> {
+  const { api, database, files, signal, callbacks } = context;
+  const { id, mimeType, pages } = expense.document;
+  const bytes = new Uint8Array(await api.downloadImage(id, pageNumber));
+
+  // The file is written inside the transaction, so it cannot follow the wipe of a sign-out.
+  const isNewDocument = await database.write(async (executor) => {
+    const state = await readExpenseState(executor, expense.id);
+    if (signal.aborted || !state) throw new ApiError("unauthorized");
+
+    await files.writeBytes(path, bytes);
+    if (state.document) return false;
+    const document = {
+      id,
+      expenseId: expense.id,
+      mimeType,
+      pages,
+      fileName: null,
+      path: pageNumber ? null : path,
+    };
+    await writeExpenseStates(executor, [{ ...state, document }]);
+    return true;
+  });
+  if (isNewDocument) callbacks.onDataChange();
+}
+
+/** Returns a URI for each page of the document, and first downloads the missing ones. */
+export async function loadPageUris(
+  { files }: SyncContext,
+  getSessionContext: () => SessionContext,
+  expense: ExpenseView,
+): Promise<string[]> {
+  const uris: string[] = [];
+  for (const image of listPageImages(expense)) {
+    try {
+      if (!(await files.exists(image.path)))
+        await downloadPageImage(getSessionContext(), expense, image);
+    } catch (error) {
+      // The server has no page images if its extraction job failed before rendering them.
+      if (
+        image.pageNumber &&
+        error instanceof ApiError &&
+        error.code === "not_found"
+      )
+        break;
+      throw error;
+    }
+    uris.push(files.getUri(image.path));
+  }
+  return uris;
+}
+
+/** Deletes the files of deleted expenses, and those of settled advances that the server has. */
+export async function releaseFiles({
+  database,
+  files,
+  callbacks,
+}: SyncContext): Promise<void> {
+  const documents = await database.read(listReleasableDocuments);
+  if (documents.length === 0) return;
+
+  for (const { id, path } of documents) {
+    if (path) await files.delete(path);
+    await files.delete(getDownloadDirectory(id));
+  }
+  await database.write((executor) =>
+    deleteDocumentRows(
+      executor,
+      documents.map(({ id }) => id),
+    ),
+  );
+  callbacks.onDataChange();
+}

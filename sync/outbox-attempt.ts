@@ -1,0 +1,94 @@
+import { ApiError } from "@/api/errors";
+import { storeAdvances } from "@/db/advances";
+import type { Executor } from "@/db/database";
+import { readExpenseState, writeExpenseStates } from "@/db/expenses";
+import type { ExpenseState, OutboxItem } from "@/db/schema";
+
+import type { SessionContext } from "./context";
+import { applyFailure } from "./outbox-failure";
+import { updateItem } from "./outbox-items";
+import { sendItemRequest, type ItemResult } from "./outbox-requests";
+
+export type OutboxContext = SessionContext & {
+  /** Resolves to whether the pull succeeded. */
+  pull: () => Promise<boolean>;
+};
+
+/** Returns the state of the item's expense, or null if the item was replaced or removed. */
+async function readItemState(
+  executor: Executor,
+  item: OutboxItem,
+): Promise<ExpenseState | null> {
+  const state = await readExpenseState(executor, item.expenseId);
+  return state?.items.some(({ id }) => id === item.id) ? state : null;
+}
+
+/** Returns whether `result` was stored: that of a replaced item or an ended session is ignored. */
+async function storeResult(
+  context: OutboxContext,
+  item: OutboxItem,
+  result: ItemResult,
+): Promise<boolean> {
+  const isStored = await context.database.write(async (executor) => {
+    const state = context.signal.aborted
+      ? null
+      : await readItemState(executor, item);
+    if (!state) return false;
+
+    if (result.advance) await storeAdvances(executor, [result.advance]);
+    await writeExpenseStates(executor, [result.updateState(state)]);
+    return true;
+  });
+  if (isStored) context.callbacks.onDataChange();
+  return isStored;
+}
+
+async function storeFailure(
+  context: OutboxContext,
+  item: OutboxItem,
+  responseError: ApiError,
+): Promise<void> {
+  const wentOffline =
+    responseError.status === null && !(await context.network.isOnline());
+  if (wentOffline || responseError.status === 401) return;
+
+  // The items of a locked expense stay until its record is here to be shown instead.
+  const lacksRecord =
+    responseError.code === "expense_locked" && !(await context.pull());
+  const error = lacksRecord ? new ApiError("offline") : responseError;
+  const isStored = await storeResult(context, item, {
+    updateState: (state) =>
+      applyFailure(state, item, error, context.clock.now()),
+  });
+  if (isStored && error.code === "expense_locked") {
+    context.callbacks.onNotice({ code: error.code, expenseId: item.expenseId });
+  }
+}
+
+/** Makes one attempt at `item`, and stores the outcome. */
+export async function attemptItem(
+  context: OutboxContext,
+  item: OutboxItem,
+  signal: AbortSignal,
+): Promise<void> {
+  if (item.kind === "upload" && !item.isStarted) {
+    await storeResult(context, item, {
+      updateState: (state) => updateItem(state, item.id, { isStarted: true }),
+    });
+  }
+  const state = await context.database.read((executor) =>
+    readItemState(executor, item),
+  );
+  if (!state) return;
+
+  try {
+    await storeResult(
+      context,
+      item,
+      await sendItemRequest(context, state, item, signal),
+    );
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    await storeFailure(context, item, error);
+  }
+}

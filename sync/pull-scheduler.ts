@@ -1,0 +1,70 @@
+import { ApiError } from "@/api/errors";
+
+import type { SessionContext } from "./context";
+import { pullChanges } from "./pull";
+
+const SLOW_PULL_THRESHOLD_MS = 5_000;
+const PULL_RETRY_DELAY_MS = 30_000;
+
+type PullSchedulerOptions = {
+  /** Whether a failed pull is repeated now. */
+  canRetry: () => boolean;
+  onPulled: () => void;
+};
+
+/**
+ * Returns the function that requests a pull, which resolves to whether it succeeded.
+ * Requests during a pull share one further pull, since the first may miss their change.
+ */
+export function createPullScheduler(
+  context: SessionContext,
+  { canRetry, onPulled }: PullSchedulerOptions,
+): () => Promise<boolean> {
+  const { clock, signal, callbacks } = context;
+  let lastPull = Promise.resolve(true);
+  let isPullQueued = false;
+  let cancelRetry: (() => void) | undefined;
+
+  function reportStaleData(): void {
+    if (!signal.aborted) callbacks.onStatusChange({ isStale: true });
+  }
+
+  function retryPull(): void {
+    if (canRetry()) void requestPull();
+  }
+
+  async function runPull(): Promise<boolean> {
+    isPullQueued = false;
+    cancelRetry?.();
+    if (signal.aborted) return false;
+
+    const cancelSlowTimer = clock.startTimer(
+      reportStaleData,
+      SLOW_PULL_THRESHOLD_MS,
+    );
+    try {
+      await pullChanges(context);
+      onPulled();
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiError)) callbacks.onError(error);
+      reportStaleData();
+      if (!signal.aborted)
+        cancelRetry = clock.startTimer(retryPull, PULL_RETRY_DELAY_MS);
+      return false;
+    } finally {
+      cancelSlowTimer();
+    }
+  }
+
+  function requestPull(): Promise<boolean> {
+    if (!isPullQueued) {
+      isPullQueued = true;
+      lastPull = lastPull.then(runPull);
+    }
+    return lastPull;
+  }
+
+  signal.addEventListener("abort", () => cancelRetry?.());
+  return requestPull;
+}

@@ -1,0 +1,87 @@
+import { EXPENSE_PAGE_SIZE } from "@/api/employee-api";
+import type { Expense } from "@/api/generated/types.gen";
+import { storeAdvances } from "@/db/advances";
+import type { Executor } from "@/db/database";
+import { readExpenseStates, writeExpenseStates } from "@/db/expenses";
+import { readStoredValues, writeStoredValue } from "@/db/key-values";
+import type { ExpenseState } from "@/db/schema";
+
+import type { Notice, SessionContext } from "./context";
+import { releaseFiles } from "./documents";
+import { hasDroppedChanges, mergeRecord, restoreExpense } from "./merge-record";
+
+/** Returns the expenses changed after `cursor`, oldest change first. */
+async function fetchExpenses(
+  { api }: SessionContext,
+  cursor?: string,
+): Promise<Expense[]> {
+  const records: Expense[] = [];
+  let page: Expense[];
+  do {
+    page = await api.listExpenses(records.at(-1)?.updatedAt ?? cursor);
+    records.push(...page);
+  } while (page.length >= EXPENSE_PAGE_SIZE);
+  return records;
+}
+
+async function storeExpenses(
+  executor: Executor,
+  records: Expense[],
+  createUuid: () => string,
+): Promise<{ changedCount: number; notices: Notice[] }> {
+  // An expense that changed between two pages is in both.
+  const newestRecords = new Map(records.map((record) => [record.id, record]));
+  const states = await readExpenseStates(executor, [...newestRecords.keys()]);
+  const changedStates: ExpenseState[] = [];
+  const notices: Notice[] = [];
+
+  for (const record of newestRecords.values()) {
+    const state = states.get(record.id);
+    const nextState = state
+      ? mergeRecord(state, record, createUuid)
+      : restoreExpense(record, createUuid);
+    if (nextState !== state) changedStates.push(nextState);
+    if (state && hasDroppedChanges(state, nextState))
+      notices.push({ code: "expense_locked", expenseId: record.id });
+  }
+  await writeExpenseStates(executor, changedStates);
+  return { changedCount: changedStates.length, notices };
+}
+
+/** Fetches what changed on the server, and stores it in one transaction. */
+export async function pullChanges(context: SessionContext): Promise<void> {
+  const { api, database, clock, signal, callbacks, createUuid } = context;
+  const { lastPull } = await database.read(readStoredValues);
+  // In this order, each advance includes the amounts of every fetched expense.
+  const expenses = await fetchExpenses(context, lastPull?.expenseCursor);
+  const advances = await api.listAdvances(lastPull?.advanceCursor);
+  const completedAt = clock.now();
+
+  const result = await database.write(async (executor) => {
+    if (signal.aborted) return null;
+
+    const changedAdvanceCount = await storeAdvances(executor, advances);
+    const { changedCount, notices } = await storeExpenses(
+      executor,
+      expenses,
+      createUuid,
+    );
+    await writeStoredValue(executor, "lastPull", {
+      completedAt,
+      expenseCursor: expenses.at(-1)?.updatedAt ?? lastPull?.expenseCursor,
+      advanceCursor: advances.at(-1)?.updatedAt ?? lastPull?.advanceCursor,
+    });
+    return { hasChanges: changedAdvanceCount + changedCount > 0, notices };
+  });
+  if (!result) return;
+
+  if (result.hasChanges) callbacks.onDataChange();
+  callbacks.onStatusChange({ lastSyncAt: completedAt, isStale: false });
+  result.notices.forEach((notice) => callbacks.onNotice(notice));
+  if (
+    advances.some(({ status }) => status === "settled") ||
+    expenses.some(({ deletedAt }) => deletedAt !== null)
+  ) {
+    releaseFiles(context).catch(callbacks.onError);
+  }
+}
