@@ -1,5 +1,8 @@
 const { getDefaultConfig } = require("expo/metro-config");
 
+// The tabs use Feather icons, so Android needs no Material Symbols font.
+process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = "1";
+
 const config = getDefaultConfig(__dirname);
 
 // Drizzle's generated migrations import .sql files.

@@ -1,5 +1,5 @@
 export interface Network {
   isOnline(): Promise<boolean>;
-  /** Returns the function that unsubscribes `listener`. A value can repeat. */
+  /** Returns the function that unsubscribes `listener`. */
   subscribe(listener: (isOnline: boolean) => void): () => void;
 }

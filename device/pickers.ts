@@ -5,7 +5,7 @@ import type { Permission } from "./permission";
 export interface Pickers {
   /** Access to selected photos only counts as "granted". */
   photoPermission: Permission;
-  /** Older Android pickers ignore `selectionLimit`: check the result's length. */
+  /** `selectionLimit` must be at least 1. */
   pickPhotos(selectionLimit: number): Promise<PickedFile[]>;
   pickPdfs(): Promise<PickedFile[]>;
   /**
