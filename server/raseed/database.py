@@ -1,0 +1,44 @@
+"""The PostgreSQL engine and sessions."""
+
+from typing import Any
+
+from psycopg.conninfo import conninfo_to_dict
+from sqlalchemy import NullPool, exc
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from raseed.settings import DatabaseSettings, Settings
+
+CONNECT_TIMEOUT_SECONDS = 5
+# A lost or refused connection, a full disk, or an exhausted pool: a retry can succeed.
+DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+def create_pooled_engine(settings: Settings) -> AsyncEngine:
+    return _create_engine(
+        settings,
+        {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_pre_ping": True},
+    )
+
+
+def create_unpooled_engine(settings: DatabaseSettings) -> AsyncEngine:
+    """Create an engine that keeps no connection, so it is safe across forks and event loops."""
+    return _create_engine(settings, {"poolclass": NullPool})
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+def _create_engine(settings: DatabaseSettings, pool_options: dict[str, Any]) -> AsyncEngine:
+    # libpq parses DATABASE_URL, so every form that psql accepts works.
+    connect_args = {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        "client_encoding": "utf8",
+        **conninfo_to_dict(settings.database_url.get_secret_value()),
+    }
+    return create_async_engine(
+        "postgresql+psycopg://", connect_args=connect_args, hide_parameters=True, **pool_options
+    )
