@@ -14,7 +14,7 @@ export const TEXT_LENGTH_LIMITS = {
   correctionNote: { min: 5, max: 500 },
 };
 export const MAX_INVOICE_AGE_DAYS = 365;
-const SUM_TOLERANCE_MINOR = 1;
+export const SUM_TOLERANCE_MINOR = 1;
 
 /** The server's codes in a `validation_failed` response. */
 export type FieldErrorCode =

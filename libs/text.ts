@@ -33,3 +33,13 @@ export function trimToNull(text: string | null | undefined): string | null {
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
+
+/** Removes the control characters that the server refuses, and keeps tabs and line breaks. */
+export function stripControlCharacters(text: string): string {
+  return text.replace(/[^\t\n\r\u0020-\u007E\u00A0-\uFFFF]/g, "");
+}
+
+/** Joins pasted lines and spreadsheet cells with spaces. */
+export function toSingleLine(text: string): string {
+  return stripControlCharacters(text).replace(/[\t\n\r]+/g, " ");
+}

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useExpenseCommands } from "@/components/capture/use-expense-commands";
+import { Button } from "@/components/ui/button";
+import { navigateBack } from "@/components/ui/header";
+import type { ExpenseView } from "@/db/expense-view";
+
+type DraftActionsProps = {
+  expense: ExpenseView;
+  /** Resolves to false to cancel the move. */
+  onBeforeMove?: () => Promise<boolean>;
+  onDeleted?: () => void;
+};
+
+export function DraftActions({
+  expense,
+  onBeforeMove,
+  onDeleted,
+}: DraftActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const { confirmAndDeleteExpense } = useExpenseCommands();
+
+  async function openMoveSheet(): Promise<void> {
+    if (onBeforeMove && !(await onBeforeMove())) return;
+    router.push(`/expenses/${expense.id}/move`);
+  }
+
+  async function deleteExpense(): Promise<void> {
+    if (!(await confirmAndDeleteExpense(expense.id))) return;
+    onDeleted?.();
+    navigateBack();
+  }
+
+  return (
+    <View style={styles.actions}>
+      {expense.canMove && (
+        <Button
+          variant="secondary"
+          size="small"
+          icon="corner-up-right"
+          label={t("review.move.title")}
+          onPress={openMoveSheet}
+          style={styles.action}
+        />
+      )}
+      {expense.canDelete && (
+        <Button
+          variant="destructive"
+          size="small"
+          icon="trash-2"
+          label={t("review.delete")}
+          onPress={deleteExpense}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: "row", flexWrap: "wrap", gap: 8, marginTop: 6 },
+  action: { flexGrow: 1, maxWidth: "100%" },
+});

@@ -1,0 +1,120 @@
+import { Children, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { toast } from "sonner-native";
+
+import type { Advance } from "@/api/generated/types.gen";
+import { AmountField } from "@/components/review/amount-field";
+import { CategoryField } from "@/components/review/category-field";
+import { DateField } from "@/components/review/date-field";
+import { DraftActions } from "@/components/review/draft-actions";
+import {
+  ExtractionNotices,
+  StatusNotices,
+} from "@/components/review/expense-notices";
+import { FormScrollView } from "@/components/review/form-scroll-view";
+import { LeaveGuard } from "@/components/review/leave-guard";
+import { NoteField } from "@/components/review/note-field";
+import { ReviewLayout } from "@/components/review/review-layout";
+import { SingleLineField } from "@/components/review/single-line-field";
+import { SubmitBar } from "@/components/review/submit-bar";
+import { useReviewForm } from "@/components/review/use-review-form";
+import { Button } from "@/components/ui/button";
+import { navigateBack } from "@/components/ui/header";
+import type { ExpenseView } from "@/db/expense-view";
+import { useFormatters } from "@/hooks/use-formatters";
+import { getBalance } from "@/libs/balance";
+
+/** Puts fields side by side where their `minWidths` fit at the current text size, and otherwise stacks them. */
+function FieldRow({
+  minWidths,
+  children,
+}: {
+  minWidths: number[];
+  children: ReactNode;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View style={styles.fieldRow}>
+      {Children.map(children, (field, index) => (
+        <View
+          style={[styles.column, { flexBasis: minWidths[index] * fontScale }]}
+        >
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type ExpenseEditorProps = { expense: ExpenseView; advance: Advance };
+
+export function ExpenseEditor({
+  expense,
+  advance,
+}: ExpenseEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney } = useFormatters();
+  const review = useReviewForm(expense, advance);
+
+  async function saveAndLeave(): Promise<void> {
+    if (!(await review.saveDraft()) || review.isClosed()) return;
+    review.closeForm();
+    toast.success(t("review.draftSaved"));
+    navigateBack();
+  }
+
+  return (
+    <ReviewLayout
+      expense={expense}
+      subtitle={t("review.available", {
+        amount: formatMoney(getBalance(advance).availableMinor, advance),
+      })}
+      headerAction={
+        <Button
+          variant="plain"
+          size="small"
+          label={t("review.saveDraft")}
+          onPress={saveAndLeave}
+          style={styles.headerAction}
+        />
+      }
+      footer={<SubmitBar review={review} />}
+    >
+      <LeaveGuard review={review} />
+      <FormScrollView>
+        <StatusNotices expense={expense} />
+        <ExtractionNotices expense={expense} />
+        <SingleLineField review={review} name="vendorName" />
+        <DateField review={review} />
+        <AmountField review={review} name="totalMinor" />
+        <FieldRow minWidths={[140, 176]}>
+          <AmountField review={review} name="taxMinor" />
+          <AmountField review={review} name="subtotalMinor" />
+        </FieldRow>
+        <CategoryField review={review} />
+        <FieldRow minWidths={[184, 154]}>
+          <SingleLineField review={review} name="vendorTaxNo" />
+          <SingleLineField review={review} name="invoiceNo" />
+        </FieldRow>
+        <NoteField review={review} />
+        <DraftActions
+          expense={expense}
+          onBeforeMove={review.saveChanges}
+          onDeleted={review.closeForm}
+        />
+      </FormScrollView>
+    </ReviewLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 12,
+    rowGap: 14,
+  },
+  column: { flexGrow: 1, flexShrink: 1 },
+  headerAction: { paddingHorizontal: 10, maxWidth: 120 },
+});
