@@ -1,5 +1,7 @@
+import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useServices } from "@/hooks/use-services";
 import type { Language } from "@/locales/i18n";
 
 type ActiveLanguage = {
@@ -13,4 +15,16 @@ export function useLanguage(): ActiveLanguage {
   return i18n.language === "ar"
     ? { language: "ar", direction: "rtl", isRtl: true }
     : { language: "en", direction: "ltr", isRtl: false };
+}
+
+/** Returns the first supported language among the device's, else English. */
+export function useDeviceLanguage(): Language {
+  const { appState, getDeviceLanguages } = useServices();
+  // Android keeps the app running while its language is changed in the system settings.
+  return useSyncExternalStore(
+    appState.subscribe,
+    () =>
+      getDeviceLanguages().find((code) => code === "ar" || code === "en") ??
+      "en",
+  );
 }

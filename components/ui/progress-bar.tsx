@@ -8,12 +8,14 @@ type ProgressBarProps = {
   /** From 0 to 1; other values are clamped. */
   fraction: number;
   label: string;
+  isThin?: boolean;
 };
 
 /** Fills from the start edge, so it is mirrored in a right-to-left layout. */
 export function ProgressBar({
   fraction,
   label,
+  isThin = false,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.min(Math.max(fraction, 0), 1) * 100;
@@ -21,7 +23,11 @@ export function ProgressBar({
     <Progress.Root
       aria-label={label}
       value={Math.round(percent)}
-      style={{ ...styles.track, backgroundColor: colors.track }}
+      style={{
+        ...styles.track,
+        height: isThin ? 4 : 6,
+        backgroundColor: colors.track,
+      }}
     >
       <Progress.Indicator
         style={{
@@ -37,7 +43,6 @@ export function ProgressBar({
 const styles = StyleSheet.create({
   track: {
     flexDirection: "row",
-    height: 6,
     borderRadius: 3,
     overflow: "hidden",
   },

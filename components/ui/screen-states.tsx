@@ -55,15 +55,23 @@ export function LoadingState(): ReactElement {
   );
 }
 
-/** A failed read of the local database, or a failed render. */
-export function ErrorState({ onRetry }: { onRetry: () => void }): ReactElement {
+type ErrorStateProps = {
+  /** `load` is a failed read of the local database, or a failed render. */
+  failure?: "load" | "startup";
+  onRetry: () => void;
+};
+
+export function ErrorState({
+  failure = "load",
+  onRetry,
+}: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
       icon="alert-triangle"
       tone="warning"
-      title={t("common.loadFailedTitle")}
-      hint={t("common.loadFailedHint")}
+      title={t(`common.${failure}FailedTitle`)}
+      hint={t(`common.${failure}FailedHint`)}
     >
       <Button
         variant="secondary"

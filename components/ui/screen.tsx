@@ -53,6 +53,25 @@ export function Screen({
   );
 }
 
+/**
+ * The root of a tab. The tab bar handles the bottom inset, on iOS through a
+ * scroll view with `contentInsetAdjustmentBehavior="automatic"`.
+ */
+export function TabScreen({ children }: { children: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: colors.page, paddingTop: insets.top },
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** Scrolling content with the page margins. */
 export function ScrollBody({
   contentContainerStyle,

@@ -7,6 +7,7 @@ import {
 import {
   MAX_FONT_SCALE,
   MAX_FONT_SIZE,
+  START_TEXT_ALIGN,
   TEXT_STYLES,
   type TextVariant,
 } from "@/components/ui/typography";
@@ -39,7 +40,7 @@ export function Text({
       style={[
         textStyle,
         { color: colors[color], writingDirection: direction },
-        isCentered && { textAlign: "center" },
+        { textAlign: isCentered ? "center" : START_TEXT_ALIGN },
         style,
       ]}
       {...props}

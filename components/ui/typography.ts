@@ -1,7 +1,7 @@
 import { IBMPlexSansArabic_400Regular } from "@expo-google-fonts/ibm-plex-sans-arabic/400Regular";
 import { IBMPlexSansArabic_600SemiBold } from "@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold";
 import { IBMPlexSansArabic_700Bold } from "@expo-google-fonts/ibm-plex-sans-arabic/700Bold";
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
 export const FONT_SOURCES = {
   IBMPlexSansArabic_400Regular,
@@ -21,6 +21,10 @@ const LINE_HEIGHT_RATIO = 1.5;
 /** The system text size enlarges text up to this factor, and no text beyond `MAX_FONT_SIZE`. */
 export const MAX_FONT_SCALE = 2;
 export const MAX_FONT_SIZE = 44;
+
+/** On iOS, "auto" follows the device's language, while "left" means the layout's start edge. */
+export const START_TEXT_ALIGN: TextStyle["textAlign"] =
+  Platform.OS === "ios" ? "left" : undefined;
 
 function createTextStyle(
   fontSize: number,

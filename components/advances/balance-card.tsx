@@ -1,0 +1,142 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+
+import type { Advance } from "@/api/generated/types.gen";
+import { AmountText } from "@/components/ui/amount-text";
+import { Text } from "@/components/ui/text";
+import { type CurrencyFormat, useFormatters } from "@/hooks/use-formatters";
+import { useTheme } from "@/hooks/use-theme";
+import { getBalance } from "@/libs/balance";
+
+/** From this system text size on, the amounts form one column instead of two. */
+const SINGLE_COLUMN_FONT_SCALE = 1.5;
+
+type LabeledAmountProps = {
+  name:
+    | "budget"
+    | "approved"
+    | "pending"
+    | "remaining"
+    | "available"
+    | "amountToReturn";
+  amountMinor: number;
+  currency: CurrencyFormat;
+};
+
+function LabeledAmount({
+  name,
+  amountMinor,
+  currency,
+  isHeadline = false,
+}: LabeledAmountProps & { isHeadline?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { formatMoney, formatFigure, formatCurrencyCode } = useFormatters();
+  const label = t(`advances.${name}`);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${formatMoney(amountMinor, currency)}`}
+    >
+      <Text variant={isHeadline ? "label" : "detail"} color="onAccent">
+        {label}
+      </Text>
+      {isHeadline ? (
+        <View style={styles.figure}>
+          <Text
+            variant="figure"
+            color="onAccent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.digits}
+          >
+            {formatFigure(amountMinor, currency)}
+          </Text>
+          <Text variant="headline" color="onAccent">
+            {formatCurrencyCode(currency.currency)}
+          </Text>
+        </View>
+      ) : (
+        <AmountText
+          color="onAccent"
+          amountMinor={amountMinor}
+          currency={currency}
+        />
+      )}
+    </View>
+  );
+}
+
+/** The accent card with one large amount. */
+export function HeadlineCard({
+  children,
+  ...amount
+}: LabeledAmountProps & { children?: ReactNode }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.card,
+        {
+          backgroundColor: colors.accent,
+          boxShadow: `0 8px 24px ${colors.accent}33`,
+        },
+      ]}
+    >
+      <LabeledAmount isHeadline {...amount} />
+      {children}
+    </View>
+  );
+}
+
+export function BalanceCard({ advance }: { advance: Advance }): ReactElement {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const { remainingMinor, availableMinor } = getBalance(advance);
+  const amounts = [
+    ["budget", advance.budgetMinor],
+    ["remaining", remainingMinor],
+    ["approved", advance.approvedMinor],
+    ["pending", advance.pendingMinor],
+  ] as const;
+  const isSettled = advance.status === "settled";
+  return (
+    <HeadlineCard
+      name={isSettled ? "amountToReturn" : "available"}
+      amountMinor={isSettled ? (advance.refundDueMinor ?? 0) : availableMinor}
+      currency={advance}
+    >
+      <View style={[styles.separator, { backgroundColor: colors.onAccent }]} />
+      <View style={styles.grid}>
+        {amounts.map(([name, amountMinor]) => (
+          <View
+            key={name}
+            style={{
+              width: fontScale < SINGLE_COLUMN_FONT_SCALE ? "49%" : "100%",
+            }}
+          >
+            <LabeledAmount
+              name={name}
+              amountMinor={amountMinor}
+              currency={advance}
+            />
+          </View>
+        ))}
+      </View>
+    </HeadlineCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 12, borderRadius: 24, borderCurve: "continuous", padding: 20 },
+  figure: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  digits: { flexShrink: 1, fontVariant: ["tabular-nums"] },
+  separator: { height: StyleSheet.hairlineWidth, opacity: 0.35 },
+  grid: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    rowGap: 10,
+  },
+});

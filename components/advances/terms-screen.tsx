@@ -1,0 +1,126 @@
+import { router } from "expo-router";
+import { useSetAtom } from "jotai";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Advance } from "@/api/generated/types.gen";
+import { ApiError } from "@/api/errors";
+import { AdvanceLoader } from "@/components/advances/advance-loader";
+import { TermsDocument } from "@/components/advances/terms-document";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { Checkbox } from "@/components/ui/checkbox";
+import { Header } from "@/components/ui/header";
+import { Screen } from "@/components/ui/screen";
+import { StatusLabel } from "@/components/ui/status-label";
+import { advanceFilterAtom } from "@/hooks/advance-filter";
+import { useAcceptTerms } from "@/hooks/use-advances";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useServices } from "@/hooks/use-services";
+import { useIsOnline } from "@/hooks/use-sync-status";
+
+function Terms({ advance }: { advance: Advance }): ReactElement {
+  const { id: advanceId, termsVersion } = advance;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const getErrorMessage = useErrorMessage();
+  const isOnline = useIsOnline();
+  const setAdvanceFilter = useSetAtom(advanceFilterAtom);
+  const acceptance = useAcceptTerms();
+
+  // Reading and agreeing are recorded per version, so new terms undo both.
+  const [initialVersion] = useState(termsVersion);
+  const [readVersion, setReadVersion] = useState<number | null>(null);
+  const [agreedVersion, setAgreedVersion] = useState<number | null>(null);
+  const hasRead = readVersion === termsVersion;
+  const hasAgreed = agreedVersion === termsVersion;
+
+  function changeAgreement(isChecked: boolean): void {
+    haptics.play("selection");
+    acceptance.reset();
+    setAgreedVersion(isChecked ? termsVersion : null);
+  }
+
+  function acceptTerms(): void {
+    acceptance.mutate(
+      { advanceId, termsVersion },
+      {
+        onSuccess() {
+          haptics.play("success");
+          setAdvanceFilter("active");
+          router.replace(`/advances/${advanceId}`);
+        },
+        onError: () => haptics.play("error"),
+      },
+    );
+  }
+
+  function renderNotice(): ReactElement | null {
+    const { error } = acceptance;
+    if (!isOnline || (error instanceof ApiError && error.code === "offline")) {
+      return (
+        <Banner
+          tone="warning"
+          icon="wifi-off"
+          title={t("terms.connectToAccept")}
+        />
+      );
+    }
+    if (termsVersion !== initialVersion && !hasAgreed) {
+      return <Banner tone="warning" title={t("errors.stale_terms")} />;
+    }
+    return error && <Banner tone="danger" title={getErrorMessage(error)} />;
+  }
+
+  const footer = (advance.status === "pending_acceptance" ||
+    acceptance.isPending) && (
+    <>
+      {renderNotice()}
+      {!hasRead && (
+        <StatusLabel
+          tone="accent"
+          icon="arrow-down"
+          label={t("terms.scrollToEnd")}
+        />
+      )}
+      <Checkbox
+        label={t("terms.agree")}
+        isChecked={hasAgreed}
+        disabled={!hasRead || acceptance.isPending}
+        onChange={changeAgreement}
+      />
+      <Button
+        label={t("terms.accept")}
+        disabled={!hasAgreed || !isOnline}
+        isLoading={acceptance.isPending}
+        onPress={acceptTerms}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      background="sheet"
+      header={<Header title={t("terms.title")} />}
+      footer={footer}
+    >
+      <TermsDocument
+        key={termsVersion}
+        advance={advance}
+        onEndVisible={() => setReadVersion(termsVersion)}
+      />
+    </Screen>
+  );
+}
+
+export function TermsScreen({
+  advanceId,
+}: {
+  advanceId: string;
+}): ReactElement {
+  return (
+    <AdvanceLoader advanceId={advanceId}>
+      {(advance) => <Terms key={advance.id} advance={advance} />}
+    </AdvanceLoader>
+  );
+}

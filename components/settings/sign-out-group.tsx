@@ -1,0 +1,46 @@
+import { useMutation } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "sonner-native";
+
+import { Row, RowGroup } from "@/components/ui/row-group";
+import { useServices } from "@/hooks/use-services";
+import { useSessionActions } from "@/hooks/use-session";
+
+export function SignOutGroup(): ReactElement {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { countUnsentReceipts, signOut } = useSessionActions();
+
+  async function confirmAndSignOut(): Promise<void> {
+    const unsentCount = await countUnsentReceipts();
+    const isConfirmed = await dialogs.confirm({
+      title: t("settings.signOutTitle"),
+      message:
+        unsentCount > 0
+          ? t("settings.signOutUnsent", { count: unsentCount })
+          : t("settings.signOutMessage"),
+      confirmLabel: t("settings.signOut"),
+      cancelLabel: t("common.cancel"),
+      isDestructive: true,
+    });
+    if (isConfirmed) await signOut();
+  }
+
+  const { mutate } = useMutation({
+    mutationFn: confirmAndSignOut,
+    onError: () => toast.error(t("errors.unknown")),
+  });
+
+  return (
+    <RowGroup>
+      <Row
+        icon="log-out"
+        tone="danger"
+        label={t("settings.signOut")}
+        trailing={null}
+        onPress={mutate}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,9 @@
+import { useSyncExternalStore } from "react";
+
+import type { AppStatus } from "@/device/app-state";
+import { useServices } from "@/hooks/use-services";
+
+export function useAppStatus(): AppStatus {
+  const { appState } = useServices();
+  return useSyncExternalStore(appState.subscribe, appState.getStatus);
+}
