@@ -25,3 +25,8 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2400 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// `renderRouter` enables fake timers and never restores the real ones.
+beforeEach(() => {
+  jest.useRealTimers();
+});

@@ -1,0 +1,41 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { renderRouter } from "expo-router/testing-library";
+
+import { AppProviders } from "@/components/app-providers";
+import { AppLock } from "@/components/auth/app-lock";
+import { FakeDatePicker } from "@/dev/fakes/date-picker";
+import { FakeTabBar } from "@/dev/fakes/tab-bar";
+
+import type { FakeServices } from "./fake-services";
+
+/**
+ * Launches the whole app at `initialUrl`, and resolves once startup has
+ * finished. To restart the app, unmount the result and pass the same `services`.
+ * `renderRouter` enables Jest's fake timers, which leave `services.clock` alone.
+ */
+export async function renderApp(
+  services: FakeServices,
+  initialUrl = "/",
+): Promise<ReturnType<typeof renderRouter>> {
+  const result = startApp(services, initialUrl);
+  await waitFor(() => screen.UNSAFE_getByType(AppLock));
+  return result;
+}
+
+/** Launches the app without waiting, for a test in which startup fails. */
+export function startApp(
+  services: FakeServices,
+  initialUrl = "/",
+): ReturnType<typeof renderRouter> {
+  const allServices = {
+    ...services,
+    DatePicker: FakeDatePicker,
+    TabBar: FakeTabBar,
+  };
+  return renderRouter("./app", {
+    initialUrl,
+    wrapper: ({ children }) => (
+      <AppProviders services={allServices}>{children}</AppProviders>
+    ),
+  });
+}
