@@ -1,0 +1,94 @@
+"""Canonical forms of email addresses and phone numbers, from typed or pasted text."""
+
+import re
+import unicodedata
+from dataclasses import dataclass
+from typing import Literal
+
+import email_validator
+import phonenumbers
+
+# The company's SMTP server decides what is deliverable, and it may serve `.local` or `.test`.
+email_validator.SPECIAL_USE_DOMAIN_NAMES.clear()
+
+ANGLE_ADDRESS_PATTERN = re.compile(r"[^<>]*<([^<>]+)>")
+PHONE_PUNCTUATION_PATTERN = re.compile(r"[\s().\-\u2010-\u2015\u2212]")
+PHONE_DIGITS_PATTERN = re.compile(r"\+?[0-9]{4,20}")
+
+
+@dataclass(frozen=True)
+class Identifier:
+    """A lower-case email address or an E.164 phone number."""
+
+    kind: Literal["email", "phone"]
+    value: str
+
+
+def normalize_characters(text: str) -> str:
+    """Return trimmed `text` with ASCII digits, and without bidi marks or zero-width characters."""
+    if text.isascii():
+        return text.strip()
+    return "".join(
+        str(unicodedata.decimal(character, character))
+        for character in unicodedata.normalize("NFKC", text)
+        if unicodedata.category(character) != "Cf"
+    ).strip()
+
+
+def normalize_email(text: str) -> str | None:
+    """Return the lower-case address in `text`, or None unless it holds exactly one address."""
+    address = normalize_characters(text).lower().rstrip(".,;،؛ ")
+    if match := ANGLE_ADDRESS_PATTERN.fullmatch(address):
+        address = match[1]
+    # Phone keyboards insert a space after a period or a completed word.
+    address = re.sub(r" ?([@.]) ?", r"\1", address.removeprefix("mailto:").strip())
+    try:
+        validated_email = email_validator.validate_email(
+            address, check_deliverability=False, allow_smtputf8=False
+        )
+    except email_validator.EmailNotValidError:
+        return None
+    return validated_email.ascii_email
+
+
+def normalize_phone(text: str, phone_region: str) -> str | None:
+    """Return the number in `text` in E.164 form, or None if it is not a phone number.
+
+    A number without a country code belongs to `phone_region`. Spreadsheets drop a leading `0`,
+    `00` or `+`, so digits that are no valid number in that region are also read as international.
+    """
+    digits = PHONE_PUNCTUATION_PATTERN.sub("", normalize_characters(text))
+    digits = digits.removeprefix("tel:").removeprefix("'")
+    if digits.endswith("+"):
+        # In a right-to-left field, the plus sign is typed last so that it displays on the left.
+        digits = f"+{digits[:-1]}"
+    if not PHONE_DIGITS_PATTERN.fullmatch(digits):
+        return None
+
+    number = _parse_possible_number(digits, phone_region)
+    if number is None or not phonenumbers.is_valid_number(number):
+        international_number = _parse_possible_number(f"+{digits.removeprefix('00')}", phone_region)
+        if international_number and phonenumbers.is_valid_number(international_number):
+            number = international_number
+    if number is None:
+        return None
+    return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
+
+
+def parse_identifier(text: str, phone_region: str) -> Identifier | None:
+    """Return the email address or phone number in `text`, or None if it is neither."""
+    if email := normalize_email(text):
+        return Identifier("email", email)
+    if phone := normalize_phone(text, phone_region):
+        return Identifier("phone", phone)
+    return None
+
+
+def _parse_possible_number(digits: str, phone_region: str) -> phonenumbers.PhoneNumber | None:
+    # Only the length is checked: operators open new ranges before the library's data lists them.
+    try:
+        number = phonenumbers.parse(digits, phone_region)
+    except phonenumbers.NumberParseException:
+        return None
+    result = phonenumbers.is_possible_number_with_reason(number)
+    return number if result == phonenumbers.ValidationResult.IS_POSSIBLE else None

@@ -1,0 +1,165 @@
+"""The input-tax report: expenses by the day of their approval, so a filed period never changes."""
+
+from collections.abc import Sequence
+from datetime import date, datetime, time
+from typing import Any
+from zoneinfo import ZoneInfo
+
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import Row, Subquery, func, select
+from sqlalchemy.ext.asyncio import AsyncConnection
+from sqlmodel import col
+from sqlmodel.ext.asyncio.session import AsyncSession
+
+from raseed.errors import FieldErrorCode, ValidationFailedError
+from raseed.models import Advance, Employee, ExpenseStatus, Submission
+from raseed.reports.context import ReportContext
+from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
+
+# A worksheet ends at row 1,048,576.
+MAX_INVOICE_COUNT = 1_048_000
+FETCH_ROW_COUNT = 1000
+
+# By label key, in column order.
+COLUMN_WIDTHS = {
+    "invoice_date": 22,
+    "approved_on": 15,
+    "invoice_no": 20,
+    "vendor_tax_no": 20,
+    "vendor": 32,
+    "currency": 11,
+    "subtotal": 16,
+    "tax": 14,
+    "total": 16,
+    "category": 11,
+    "reference": 20,
+    "employee": 24,
+}
+
+
+async def build_input_tax_report(
+    session: AsyncSession, start_date: date, end_date: date, context: ReportContext
+) -> bytes:
+    if end_date < start_date:
+        raise ValidationFailedError({"to": FieldErrorCode.OUT_OF_RANGE})
+    # One snapshot, so that the totals and the invoices agree.
+    connection = await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    invoices = _select_invoices(start_date, end_date, context.settings.company_time_zone)
+    totals = await _load_totals(connection, invoices)
+    if sum(total.invoice_count for total in totals) > MAX_INVOICE_COUNT:
+        raise ValidationFailedError({"to": FieldErrorCode.OUT_OF_RANGE})
+
+    sheet = context.create_sheet("input_tax_sheet", COLUMN_WIDTHS)
+    try:
+        _write_title(sheet, context, start_date, end_date)
+        _write_totals(sheet, context, totals)
+        await _write_invoices(sheet, context, connection, invoices)
+    finally:
+        content = await run_in_threadpool(sheet.close)
+    return content
+
+
+def _select_invoices(start_date: date, end_date: date, time_zone: ZoneInfo) -> Subquery:
+    return (
+        select(
+            Submission,
+            col(Advance.reference),
+            col(Advance.currency),
+            col(Advance.currency_exponent),
+            col(Employee.full_name),
+        )
+        .join(Advance, col(Advance.id) == Submission.advance_id)
+        .join(Employee, col(Employee.id) == Submission.employee_id)
+        .where(
+            col(Submission.status) == ExpenseStatus.APPROVED,
+            col(Submission.decided_at).between(
+                datetime.combine(start_date, time.min, time_zone),
+                # fold=1 includes the repeated hour of a day that ends with a clock change.
+                datetime.combine(end_date, time.max.replace(fold=1), time_zone),
+            ),
+        )
+        .subquery()
+    )
+
+
+async def _load_totals(connection: AsyncConnection, invoices: Subquery) -> Sequence[Row[Any]]:
+    group_columns = (
+        invoices.c.currency,
+        invoices.c.currency_exponent,
+        invoices.c.vendor_tax_no_key.is_(None).label("lacks_tax_no"),
+    )
+    result = await connection.execute(
+        select(
+            *group_columns,
+            func.count().label("invoice_count"),
+            func.sum(invoices.c.subtotal_minor).label("subtotal_minor"),
+            func.sum(invoices.c.tax_minor).label("tax_minor"),
+            func.sum(invoices.c.total_minor).label("total_minor"),
+        )
+        .group_by(*group_columns)
+        .order_by(*group_columns)
+    )
+    return result.all()
+
+
+def _write_title(
+    sheet: ReportSheet, context: ReportContext, start_date: date, end_date: date
+) -> None:
+    labels = context.labels
+    sheet.write_row([labels["input_tax_title"]], Style.TITLE)
+    sheet.write_field(labels["company"], context.settings.company_name)
+    if context.settings.company_tax_no:
+        sheet.write_field(labels["company_tax_no"], context.settings.company_tax_no)
+    sheet.write_field(labels["period_start"], start_date)
+    sheet.write_field(labels["period_end"], end_date)
+    sheet.write_field(labels["issued_on"], context.get_local_date(context.issued_at))
+
+
+def _write_totals(sheet: ReportSheet, context: ReportContext, totals: Sequence[Row[Any]]) -> None:
+    sheet.write_heading(context.labels["currency_totals"])
+    headers = context.translate_labels(["invoices", "currency", "subtotal", "tax", "total"])
+    sheet.write_row(headers, Style.HEADER)
+    for total in totals:
+        label = context.labels["without_tax_no" if total.lacks_tax_no else "with_tax_no"]
+        style = Style.BODY if total.lacks_tax_no else Style.TOTAL
+        sheet.write_row([label, total.currency, *_get_amounts(total)], style)
+
+
+async def _write_invoices(
+    sheet: ReportSheet, context: ReportContext, connection: AsyncConnection, invoices: Subquery
+) -> None:
+    sheet.write_heading(context.labels["invoices"])
+    sheet.start_detail_table(context.translate_labels(COLUMN_WIDTHS))
+    statement = select(invoices).order_by(
+        invoices.c.currency,
+        invoices.c.vendor_tax_no_key.is_(None),
+        invoices.c.invoice_date,
+        invoices.c.decided_at,
+        invoices.c.expense_id,
+    )
+    async with connection.stream(statement) as result:
+        async for partition in result.partitions(FETCH_ROW_COUNT):
+            rows = (_build_invoice_row(context, invoice) for invoice in partition)
+            await run_in_threadpool(sheet.write_detail_rows, rows)
+
+
+def _build_invoice_row(context: ReportContext, invoice: Row[Any]) -> list[CellValue]:
+    return [
+        invoice.invoice_date,
+        context.get_local_date(invoice.decided_at),
+        invoice.invoice_no,
+        invoice.vendor_tax_no,
+        invoice.vendor_name,
+        invoice.currency,
+        *_get_amounts(invoice),
+        context.labels[invoice.category],
+        invoice.reference,
+        invoice.full_name,
+    ]
+
+
+def _get_amounts(row: Row[Any]) -> list[Money]:
+    return [
+        Money(int(amount_minor), row.currency_exponent)
+        for amount_minor in (row.subtotal_minor, row.tax_minor, row.total_minor)
+    ]

@@ -1,0 +1,134 @@
+"""A one-sheet XLSX report, written from top to bottom."""
+
+import io
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from datetime import date
+from enum import Enum, auto
+
+import xlsxwriter
+from xlsxwriter.format import Format
+
+from raseed.advances.currencies import convert_to_major_units
+
+A4_PAPER_INDEX = 9
+BORDER_COLOR = "#C8CDD3"
+DATE_FORMAT = "yyyy-mm-dd"
+TEXT_FORMAT = "@"
+
+
+@dataclass(frozen=True, slots=True)
+class Money:
+    amount_minor: int
+    currency_exponent: int
+
+
+CellValue = str | date | Money | None
+
+
+class Style(Enum):
+    TITLE = auto()
+    HEADING = auto()
+    LABEL = auto()
+    PLAIN = auto()
+    HEADER = auto()
+    BODY = auto()
+    TOTAL = auto()
+
+
+STYLE_PROPERTIES: dict[Style, dict[str, object]] = {
+    Style.TITLE: {"bold": True, "font_size": 16},
+    Style.HEADING: {"bold": True, "font_size": 12},
+    Style.LABEL: {"bold": True},
+    Style.PLAIN: {},
+    Style.HEADER: {"bold": True, "bg_color": "#E6EAEE", "text_wrap": True, "border": 1},
+    Style.BODY: {"text_wrap": True, "border": 1},
+    Style.TOTAL: {"bold": True, "bg_color": "#F3F5F7", "top": 1, "bottom": 1},
+}
+
+
+class ReportSheet:
+    """Writes typed cells: text is never interpreted as a formula, a number or a link."""
+
+    def __init__(self, name: str, column_widths: Sequence[int], *, is_right_to_left: bool) -> None:
+        self._output = io.BytesIO()
+        self._workbook = xlsxwriter.Workbook(self._output, {"constant_memory": True})
+        self._worksheet = self._workbook.add_worksheet(name)
+        self._is_right_to_left = is_right_to_left
+        self._formats: dict[tuple[Style, str], Format] = {}
+        self._column_count = len(column_widths)
+        self._row_index = 0
+        self._detail_header_row_index = 0
+
+        if is_right_to_left:
+            self._worksheet.right_to_left()
+        for column_index, width in enumerate(column_widths):
+            self._worksheet.set_column(column_index, column_index, width)
+        self._worksheet.hide_gridlines(2)
+        self._worksheet.set_paper(A4_PAPER_INDEX)
+        self._worksheet.set_landscape()
+        self._worksheet.set_margins(left=0.4, right=0.4, top=0.5, bottom=0.6)
+        self._worksheet.fit_to_pages(1, 0)
+        self._worksheet.set_footer("&C&P / &N")
+
+    def write_row(self, values: Sequence[CellValue], style: Style) -> None:
+        for column_index, value in enumerate(values):
+            self._write_cell(column_index, value, style)
+        self._row_index += 1
+
+    def write_field(self, label: str, value: CellValue) -> None:
+        self._write_cell(0, label, Style.LABEL)
+        self._write_cell(1, value, Style.PLAIN)
+        self._row_index += 1
+
+    def write_heading(self, text: str) -> None:
+        self._row_index += 1
+        self.write_row([text], Style.HEADING)
+
+    def start_detail_table(self, headers: Sequence[str]) -> None:
+        """Write the header of the sheet's main table, which repeats on each printed page."""
+        self._detail_header_row_index = self._row_index
+        self._worksheet.repeat_rows(self._row_index)
+        self.write_row(headers, Style.HEADER)
+
+    def write_detail_rows(self, rows: Iterable[Sequence[CellValue]]) -> None:
+        """Append `rows` to the main table, and extend its filter over them."""
+        for row in rows:
+            self.write_row(row, Style.BODY)
+        self._worksheet.autofilter(
+            self._detail_header_row_index, 0, self._row_index - 1, self._column_count - 1
+        )
+
+    def close(self) -> bytes:
+        """Finish the workbook, delete its temporary files and return its content."""
+        self._workbook.close()
+        return self._output.getvalue()
+
+    def _write_cell(self, column_index: int, value: CellValue, style: Style) -> None:
+        position = (self._row_index, column_index)
+        if isinstance(value, Money):
+            number_format = f"#,##0.{'0' * value.currency_exponent}".removesuffix(".")
+            amount = convert_to_major_units(value.amount_minor, value.currency_exponent)
+            self._worksheet.write_number(*position, amount, self._get_format(style, number_format))
+        elif isinstance(value, date):
+            self._worksheet.write_datetime(*position, value, self._get_format(style, DATE_FORMAT))
+        elif value:
+            self._worksheet.write_string(*position, value, self._get_format(style, TEXT_FORMAT))
+        else:
+            self._worksheet.write_blank(*position, None, self._get_format(style, TEXT_FORMAT))
+
+    def _get_format(self, style: Style, number_format: str) -> Format:
+        if (style, number_format) not in self._formats:
+            is_amount = number_format not in (TEXT_FORMAT, DATE_FORMAT)
+            self._formats[style, number_format] = self._workbook.add_format(
+                {
+                    "font_name": "Arial",
+                    "font_size": 10,
+                    "border_color": BORDER_COLOR,
+                    "num_format": number_format,
+                    "align": "right" if is_amount or self._is_right_to_left else "left",
+                    "valign": "top",
+                    **STYLE_PROPERTIES[style],
+                }
+            )
+        return self._formats[style, number_format]

@@ -1,0 +1,197 @@
+import asyncio
+import zipfile
+from io import BytesIO
+
+import openpyxl
+import pytest
+
+from tests.support.clients import get_error, read_json
+
+HEADER = "Employee No,Full Name,Email,Phone,Active\n"
+SARA_ROW = "0042,سارة الحربي,sara@example.com,0501234567,yes\n"
+OMAR_ROW = "0043,Omar Haddad,omar@example.com,,no\n"
+SARA = ("0042", "سارة الحربي", "sara@example.com", "+966501234567", True)
+OMAR = ("0043", "Omar Haddad", "omar@example.com", None, False)
+SHEET_ROWS = [HEADER.strip().split(","), SARA_ROW.strip().split(",")]
+
+
+async def upload_list(finance, content):
+    file = ("employees", content.encode() if isinstance(content, str) else content)
+    return await finance.post("/finance/employees/import", files={"file": file})
+
+
+async def list_employees(finance):
+    field_names = ("employeeNo", "fullName", "email", "phone", "isActive")
+    items = read_json(await finance.get("/finance/employees"))["items"]
+    return [tuple(item[name] for name in field_names) for item in items]
+
+
+def read_import_error(response):
+    assert get_error(response) == (422, "invalid_import")
+    return response.json()
+
+
+def create_workbook(**rows_by_sheet_name):
+    workbook = openpyxl.Workbook()
+    for sheet_name, rows in rows_by_sheet_name.items():
+        worksheet = workbook.create_sheet(sheet_name)
+        for row in rows:
+            worksheet.append(row)
+    return workbook
+
+
+def save_workbook(workbook):
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+@pytest.mark.parametrize(
+    "content",
+    [
+        pytest.param("\ufeff" + (HEADER + SARA_ROW).replace("\n", "\r\n"), id="excel-csv-utf-8"),
+        pytest.param("sep=;\n" + (HEADER + SARA_ROW).replace(",", ";"), id="semicolons"),
+        pytest.param((HEADER + SARA_ROW).replace(",", "\t"), id="tabs"),
+        pytest.param(f"Staff, 2027\n\n{HEADER},,,,\n{SARA_ROW}{HEADER}Total,1\n", id="report"),
+        pytest.param(
+            "البريد الالكتروني;الإسم;الرقم الوظيفي;رقم الجوال;نشط\n"
+            "sara@example.com;سارة الحربي;٠٠٤٢;٥٠١٢٣٤٥٦٧;نعم",
+            id="arabic",
+        ),
+        pytest.param(
+            "Site,E-MAIL *,employee_no,FULL NAME,Mobile (optional)\n"
+            'Riyadh, Sara@Example.com ,="0042",سارة  الحربي,966501234567.0',
+            id="other-spellings",
+        ),
+    ],
+)
+async def test_saved_csv_variant_gives_the_same_employee(finance, content):
+    read_json(await upload_list(finance, content))
+
+    assert await list_employees(finance) == [SARA]
+
+
+async def test_xlsx_number_cells_are_read_as_displayed(finance):
+    rows = [["Staff"], SHEET_ROWS[0], [42, "سارة الحربي", "sara@example.com", 501234567, True]]
+    workbook = create_workbook(Staff=rows)
+    workbook["Staff"]["A3"].number_format = "0000"
+
+    read_json(await upload_list(finance, save_workbook(workbook)))
+
+    assert await list_employees(finance) == [SARA]
+
+
+async def test_result_counts_created_and_updated_employees(finance):
+    await finance.create_employee(employeeNo="0042")
+
+    response = await upload_list(finance, HEADER + SARA_ROW + OMAR_ROW)
+
+    assert read_json(response) == {"createdCount": 1, "updatedCount": 1}
+    assert await list_employees(finance) == [SARA, OMAR]
+
+
+async def test_omitted_columns_keep_their_values(finance):
+    read_json(await upload_list(finance, HEADER + SARA_ROW + OMAR_ROW))
+    rows = [("Employee No", "Full Name", "Email"), SARA[:3], OMAR[:3]]
+
+    read_json(await upload_list(finance, "\n".join(map(",".join, rows))))
+
+    assert await list_employees(finance) == [SARA, OMAR]
+
+
+async def test_two_employees_can_swap_emails(finance):
+    read_json(await upload_list(finance, HEADER + SARA_ROW + OMAR_ROW))
+
+    content = f"{HEADER}0042,Sara,omar@example.com\n0043,Omar,sara@example.com"
+    read_json(await upload_list(finance, content))
+
+    emails = [email for _, _, email, _, _ in await list_employees(finance)]
+    assert emails == ["omar@example.com", "sara@example.com"]
+
+
+async def test_deactivation_ends_the_session(finance, employee):
+    row = f"{employee.record['employeeNo']},Sara,{employee.record['email']},,غير نشط"
+
+    read_json(await upload_list(finance, HEADER + row))
+
+    assert get_error(await employee.get("/me")) == (401, "unauthorized")
+
+
+async def test_each_bad_row_is_named_and_nothing_is_stored(finance):
+    bad_rows = [
+        ",No Number,a@example.com",
+        "2,Bad Email,b.example.com",
+        "3,Rounded Phone,c@example.com,9.66501E+11",
+        "4,Bad Status,d@example.com,,maybe",
+        "5,#N/A,e@example.com",
+        "6,Null\x00Character,f@example.com",
+        "7,Repeated Email,SARA@example.com",
+        "8,Unquoted, Comma,h@example.com,,yes",
+    ]
+
+    response = await upload_list(finance, HEADER + SARA_ROW + "\n".join(bad_rows))
+
+    problems = read_import_error(response)["rows"]
+    assert [(problem["row"], problem["field"], problem["code"]) for problem in problems] == [
+        (3, "employeeNo", "required"),
+        (4, "email", "invalid"),
+        (5, "phone", "invalid"),
+        (6, "isActive", "invalid"),
+        (7, "fullName", "invalid"),
+        (8, "fullName", "invalid"),
+        (9, "email", "duplicate"),
+        (10, "row", "invalid"),
+    ]
+    assert await list_employees(finance) == []
+
+
+async def test_identifier_of_an_employee_outside_the_file_is_refused(finance):
+    await finance.create_employee(employeeNo="7", email="omar@example.com")
+
+    response = await upload_list(finance, HEADER + SARA_ROW + OMAR_ROW)
+
+    assert read_import_error(response)["message"] == (
+        "Nothing was imported. Row 3: The email omar@example.com belongs to employee 7."
+    )
+
+
+@pytest.mark.parametrize(
+    ("content", "expected_text"),
+    [
+        pytest.param((HEADER + SARA_ROW).encode("cp1256"), "CSV UTF-8", id="windows-1256"),
+        pytest.param(b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1", ".xls workbook", id="xls"),
+        pytest.param(b"PK\x03\x04 truncated", "not a readable XLSX", id="damaged-xlsx"),
+        pytest.param("Employee No,Full Name\n1,Sara", "no column Email", id="missing-column"),
+        pytest.param("Employee No,Full Name,Email,Email\n", '2 "Email" columns', id="two-emails"),
+        pytest.param(HEADER, "no employee", id="header-only"),
+        pytest.param(HEADER + "1,A,a@example.com\n" * 50_001, "50,000 rows", id="row-limit"),
+        pytest.param(
+            save_workbook(create_workbook(Old=SHEET_ROWS, New=SHEET_ROWS)),
+            "Old, New",
+            id="two-sheets",
+        ),
+    ],
+)
+async def test_unusable_file_is_refused_with_its_cause(finance, content, expected_text):
+    assert expected_text in read_import_error(await upload_list(finance, content))["message"]
+
+
+async def test_xlsx_that_expands_past_the_limit_is_refused(finance):
+    content = BytesIO(save_workbook(create_workbook(Staff=SHEET_ROWS)))
+    with zipfile.ZipFile(content, "a", zipfile.ZIP_DEFLATED) as archive:
+        archive.writestr("xl/worksheets/sheet9.xml", bytes(65 * 2**20))
+
+    response = await upload_list(finance, content.getvalue())
+
+    assert "expands to more than 64 MiB" in read_import_error(response)["message"]
+
+
+async def test_concurrent_imports_in_opposite_order_both_succeed(finance):
+    rows = [f"{number},Employee {number},e{number}@example.com\n" for number in range(500)]
+
+    responses = await asyncio.gather(
+        upload_list(finance, HEADER + "".join(rows)),
+        upload_list(finance, HEADER + "".join(reversed(rows)).replace("Employee", "موظف")),
+    )
+
+    assert sorted(read_json(response)["createdCount"] for response in responses) == [0, 500]
