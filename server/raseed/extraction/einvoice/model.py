@@ -15,7 +15,13 @@ class EInvoice:
     vendor_tax_no: str | None = None
     invoice_no: str | None = None
     invoice_date: date | None = None
+    alternative_date: date | None = None
+    """The other reading of an ambiguous timestamp. It applies only if the print shows it."""
     tax: Decimal | None = None
     total: Decimal | None = None
     currency: str | None = None
     is_credit_note: bool = False
+
+    @property
+    def possible_dates(self) -> set[date]:
+        return {value for value in (self.invoice_date, self.alternative_date) if value}

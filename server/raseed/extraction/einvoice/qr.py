@@ -1,7 +1,9 @@
 """Reads the Saudi e-invoice QR code: Base64 of tag-length-value (TLV) records."""
 
 import base64
+import re
 from collections.abc import Iterator
+from datetime import date, timedelta
 
 from raseed.extraction.einvoice.model import EInvoice
 from raseed.extraction.parsing.dates import find_dates
@@ -15,6 +17,7 @@ TOTAL_TAG = 4
 TAX_TAG = 5
 REQUIRED_TAGS = frozenset({VENDOR_NAME_TAG, VENDOR_TAX_NO_TAG, TIMESTAMP_TAG, TOTAL_TAG, TAX_TAG})
 BER_LENGTH_SIZE_BY_PREFIX = {0x81: 1, 0x82: 2}
+LATE_UTC_TIME_PATTERN = re.compile(r"[T ]2[1-3]:[0-9:.]+(?:Z|\+00:?00)$")
 
 
 def parse_qr_payload(payload: str) -> EInvoice | None:
@@ -29,15 +32,30 @@ def parse_qr_payload(payload: str) -> EInvoice | None:
         return None
 
     values = {tag: normalize_text(value.decode(errors="ignore")) for tag, value in records.items()}
-    dates = find_dates(values[TIMESTAMP_TAG])
+    invoice_date, alternative_date = _parse_timestamp(values[TIMESTAMP_TAG])
     return EInvoice(
         source="qr",
         vendor_name=values[VENDOR_NAME_TAG] or None,
         vendor_tax_no=values[VENDOR_TAX_NO_TAG] or None,
-        invoice_date=dates[0].day_first if dates else None,
+        invoice_date=invoice_date,
+        alternative_date=alternative_date,
         total=parse_amount(values[TOTAL_TAG]),
         tax=parse_amount(values[TAX_TAG]),
     )
+
+
+def _parse_timestamp(text: str) -> tuple[date | None, date | None]:
+    """Return the date as written, and its other reading.
+
+    Many tills mark local time with Z. Where Z is true, a late evening is the next day in Riyadh.
+    """
+    dates = find_dates(text)
+    if not dates:
+        return None, None
+    match = dates[0]
+    if LATE_UTC_TIME_PATTERN.search(text):
+        return match.day_first, match.day_first + timedelta(days=1)
+    return match.day_first, match.month_first if match.month_first != match.day_first else None
 
 
 def _read_records(content: bytes, tags: frozenset[int]) -> dict[int, bytes] | None:

@@ -4,6 +4,8 @@ from decimal import Decimal
 from itertools import product
 
 from raseed.extraction.parsing.amounts import (
+    MAX_TAX_RATE,
+    PAYMENT_ROLES,
     SUBTOTAL_ROLES,
     TAX_ROLES,
     TOTAL_ROLES,
@@ -11,47 +13,41 @@ from raseed.extraction.parsing.amounts import (
     Role,
 )
 
-# Percentages tried besides the printed ones: the standard rates of the Gulf states.
-DEFAULT_TAX_RATES = frozenset(map(Decimal, (5, 10, 15)))
-MAX_TAX_RATE = Decimal(30)
+ZERO = Decimal(0)
+# Saudi receipts often omit the rate. Any other rate must be printed.
+SAUDI_TAX_RATE = Decimal(15)
 # Tax rounded per item drifts from the tax on the sum.
 TAX_TOLERANCE = Decimal("0.015")
-ZERO = Decimal(0)
+MAX_ROUNDING = 1
+# Totals come last. The limit bounds the combinations on a document with thousands of amounts.
+MAX_VALUES_PER_ROLE = 8
 
 
 class Arithmetic:
     def __init__(self, amounts: PrintedAmounts) -> None:
         self.amounts = amounts
-        self.tax_rates = DEFAULT_TAX_RATES | {
-            rate for rate in amounts.percentages if 0 < rate <= MAX_TAX_RATE
-        }
-        self.labelled_taxes = amounts.get_values(*TAX_ROLES)
-        self.tax_sums = _sum_consecutive_rows(amounts, Role.TAX)
-        self.bases = amounts.get_values(*SUBTOTAL_ROLES, *TOTAL_ROLES)
-        self.roundings = {ZERO} | {
-            sign * value
-            for value in amounts.get_values(Role.ROUNDING)
-            for sign in (1, -1)
-            if value < 1
-        }
-        surcharges = amounts.get_values(Role.SURCHARGE) | _sum_consecutive_rows(
-            amounts, Role.SURCHARGE
-        )
-        discounts = amounts.get_values(Role.DISCOUNT)
-        self.adjustments = {
-            surcharge - discount + rounding
-            for surcharge, discount, rounding in product(
-                {ZERO, *surcharges}, {ZERO, *discounts}, self.roundings
-            )
-        }
+        self.tax_rates = {rate for rate in amounts.percentages if 0 < rate <= MAX_TAX_RATE}
+        self.tax_rates.add(SAUDI_TAX_RATE)
+        self.labelled_taxes = self.get_last_values(*TAX_ROLES)
+        self.tax_sums = self._sum_adjacent_rows(Role.TAX)
+        self.bases = self.get_last_values(*SUBTOTAL_ROLES) | self.get_last_values(*TOTAL_ROLES)
+        self.roundings = self._find_roundings()
+        self.adjustments = self._find_adjustments()
+        self.net_payments = self._find_net_payments()
+
+    def get_last_values(self, *roles: Role) -> set[Decimal]:
+        values = dict.fromkeys(item.value for item in reversed(self.amounts.filter_by_role(*roles)))
+        return set(list(values)[:MAX_VALUES_PER_ROLE])
+
+    def is_sum(self, base: Decimal, tax: Decimal, total: Decimal) -> bool:
+        """Whether `base` + `tax` + printed surcharges - a discount + rounding equals `total`."""
+        return base != total and base > 0 and total - tax - base in self.adjustments
 
     def is_labelled_sum(self, total: Decimal, tax: Decimal) -> bool:
-        """Whether a labelled subtotal + `tax` + surcharges - discount + rounding is `total`."""
-        bases = self.bases - {total}
-        return any(total - tax - adjustment in bases for adjustment in self.adjustments)
+        return any(self.is_sum(base, tax, total) for base in self.bases)
 
     def is_tax_at_known_rate(self, total: Decimal, tax: Decimal) -> bool:
-        return tax > 0 and any(
+        return tax > TAX_TOLERANCE and any(
             abs(total * rate / (100 + rate) - tax) <= TAX_TOLERANCE for rate in self.tax_rates
         )
 
@@ -59,26 +55,50 @@ class Arithmetic:
         values = self.amounts.values
         return tax > 0 and any(total - tax - rounding in values for rounding in self.roundings)
 
-    def is_cash_minus_change(self, total: Decimal) -> bool:
-        changes = self.amounts.get_values(Role.CHANGE) - {ZERO}
-        return any(total + change in self.amounts.values for change in changes)
+    def has_tax_breakdown(self, total: Decimal) -> bool:
+        """Whether two printed amounts, labelled or not, are `total`'s net amount and its tax."""
+        values = self.amounts.values
+        return any(
+            total - tax in values and self.is_tax_at_known_rate(total, tax) for tax in values
+        )
 
+    def _find_roundings(self) -> set[Decimal]:
+        values = {value for value in self.get_last_values(Role.ROUNDING) if value < MAX_ROUNDING}
+        return {ZERO, *values, *(-value for value in values)}
 
-def is_plausible_tax(total: Decimal, tax: Decimal) -> bool:
-    return 0 <= tax <= total * MAX_TAX_RATE / (100 + MAX_TAX_RATE)
+    def _find_adjustments(self) -> set[Decimal]:
+        surcharges = self.get_last_values(Role.SURCHARGE)
+        discounts = self.get_last_values(Role.DISCOUNT)
+        combinations = product(
+            {ZERO, *surcharges, sum(surcharges, ZERO)},
+            {ZERO, *discounts, sum(discounts, ZERO)},
+            self.roundings,
+        )
+        return {surcharge - discount + rounding for surcharge, discount, rounding in combinations}
 
+    def _find_net_payments(self) -> set[Decimal]:
+        """Return cash - change. One label suffices when the three amounts are consecutive."""
+        changes = self.get_last_values(Role.CHANGE) - {ZERO}
+        payments = self.get_last_values(*PAYMENT_ROLES)
+        values = {max(payments) - change for change in changes if payments}
+        items = [item for item in self.amounts.items if item.has_decimals and item.value]
+        values |= {
+            total.value
+            for total, cash, change in zip(items, items[1:], items[2:], strict=False)
+            if cash.value - change.value == total.value
+            and (cash.role is Role.CASH or change.role is Role.CHANGE)
+        }
+        return {value for value in values if value > 0}
 
-def _sum_consecutive_rows(amounts: PrintedAmounts, role: Role) -> set[Decimal]:
-    """Return the running sums over adjacent rows with `role`, such as state tax + city tax."""
-    value_by_row: dict[int, Decimal] = {}
-    for amount in amounts.filter_by_role(role):
-        value_by_row[amount.row_index] = amount.value
-    sums = set()
-    running_sum = ZERO
-    for row_index, value in value_by_row.items():
-        if row_index - 1 in value_by_row:
-            running_sum += value
-            sums.add(running_sum)
-        else:
-            running_sum = value
-    return sums
+    def _sum_adjacent_rows(self, role: Role) -> set[Decimal]:
+        """Return the sum of each run of rows with `role`, such as state tax + city tax."""
+        amounts = self.amounts.filter_by_role(role)[-MAX_VALUES_PER_ROLE:]
+        # A row may state both the taxed amount and the tax, which is the smaller.
+        amounts.sort(key=lambda amount: (amount.cell.row_index, -amount.value))
+        value_by_row = {amount.cell.row_index: amount.value for amount in amounts}
+        runs: list[list[Decimal]] = []
+        for row_index, value in value_by_row.items():
+            if row_index - 1 not in value_by_row:
+                runs.append([])
+            runs[-1].append(value)
+        return {sum(run, ZERO) for run in runs if sum(run) not in run}

@@ -1,17 +1,17 @@
 """Chooses the currency of the amounts."""
 
 import re
-from collections import defaultdict
+from collections import Counter, defaultdict
 
 from iso4217 import Currency
 
 from raseed.extraction.parsing.layout import Layout
-from raseed.extraction.parsing.region import is_from_saudi_arabia, is_from_united_states
-from raseed.extraction.parsing.scoring import FieldValue, select_candidate
+from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN, is_from_united_states
+from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary import load_vocabulary
 
-WEIGHTS = {"printed": 2.6, "repeated": 1.0, "most_frequent": 0.5, "country": 3.0}
+WEIGHTS = {"printed": 2.0, "most_frequent": 0.8, "repeated": 1.5, "country": 3.4}
 DEFAULT_EXPONENT = 2
 EXPONENT_BY_CODE: dict[str, int] = {
     currency.code: currency.exponent for currency in Currency if currency.exponent is not None
@@ -22,19 +22,27 @@ CODE_BY_SYMBOL = {
     for symbol in symbols
 }
 SYMBOL_PATTERN = re.compile(
-    rf"(?<![^\W\d])(?:{'|'.join(map(re.escape, CODE_BY_SYMBOL))})(?![^\W\d])"
+    rf"(?<![^\W\d])(?<!\.)(?:{'|'.join(map(re.escape, CODE_BY_SYMBOL))})(?!\.?[^\W\d])"
 )
-CODE_PATTERN = re.compile(r"\b([A-Z]{3}) ?[0-9][0-9,]*[.,][0-9]{2}|[.,][0-9]{2,3} ?([A-Z]{3})\b")
 
 
-def find_currency(layout: Layout) -> FieldValue[str] | None:
-    codes = [CODE_BY_SYMBOL[symbol] for symbol in SYMBOL_PATTERN.findall(fold_text(layout.text))]
-    codes += [a or b for a, b in CODE_PATTERN.findall(layout.text) if (a or b) in EXPONENT_BY_CODE]
+def find_currency(layout: Layout, stated_tax_no: str | None) -> FieldValue[str] | None:
+    """Return None when unsure: another currency than the advance's empties the amounts."""
+    symbols = SYMBOL_PATTERN.findall(fold_text(layout.text))
+    counts = Counter(CODE_BY_SYMBOL[symbol] for symbol in symbols)
     evidence_by_code: dict[str, set[str]] = defaultdict(set)
-    for code in codes:
-        evidence_by_code[code].add("repeated" if evidence_by_code[code] else "printed")
-    if is_from_saudi_arabia(layout):
+    for code, count in counts.items():
+        evidence_by_code[code] = collect_evidence(
+            printed=True, most_frequent=count == max(counts.values()), repeated=count > 1
+        )
+    if SAUDI_TAX_NO_PATTERN.search(stated_tax_no or layout.text):
         evidence_by_code["SAR"].add("country")
     elif is_from_united_states(layout):
         evidence_by_code["USD"].add("country")
-    return select_candidate(evidence_by_code, WEIGHTS)
+    currency = select_candidate(evidence_by_code, WEIGHTS)
+    return currency if currency and currency.is_confident else None
+
+
+def get_exponent(currency: FieldValue[str] | None) -> int:
+    """Return the number of decimals of `currency`'s minor unit."""
+    return EXPONENT_BY_CODE[currency.value] if currency else DEFAULT_EXPONENT

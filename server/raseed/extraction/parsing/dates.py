@@ -1,7 +1,7 @@
 """Finds Gregorian and Hijri dates in normalized text."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 
 from hijridate import Hijri
@@ -9,8 +9,8 @@ from hijridate import Hijri
 from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary import load_vocabulary
 
-GREGORIAN_YEARS = range(2000, 2060)
-HIJRI_YEARS = range(1421, 1482)
+GREGORIAN_YEARS = range(2000, 2050)
+HIJRI_YEARS = range(1421, 1472)
 
 
 def _load_month_numbers(calendar: str) -> dict[str, int]:
@@ -47,6 +47,8 @@ DATE_PATTERNS = (
     re.compile(f"{START}{DAY}{GAP}{NAMED_MONTH}{GAP}{YEAR}{END}"),
     re.compile(f"(?<![a-z]){NAMED_MONTH}{GAP}{DAY}{GAP}{YEAR}(?<![^0-9]20[0-9]{{2}}){END}"),
 )
+TIME_BEFORE_YEAR_PATTERN = re.compile(r" [0-9]{2}:[0-9]{2}:[0-9]{2}(?= 20[0-9]{2}$)")
+RANGE_SEPARATOR_PATTERN = re.compile(r" ?(?:[-~]|to|until|till|bis|au|الي) ?")
 YEAR_DIGITS_PATTERN = re.compile("[0-9]{2}")
 
 
@@ -60,22 +62,31 @@ class DateMatch:
     proves_day_first: bool
     proves_month_first: bool
     text_before: str
+    is_in_range: bool = False
 
 
 def find_dates(text: str) -> list[DateMatch]:
     """Return the valid dates in `text` in order, converted to the Gregorian calendar."""
     if not YEAR_DIGITS_PATTERN.search(text):
         return []
-    text = fold_text(text)
+    text = TIME_BEFORE_YEAR_PATTERN.sub("", fold_text(text))
     matches = [match for pattern in DATE_PATTERNS for match in pattern.finditer(text)]
-    dates = []
+    dates: list[DateMatch] = []
     previous_end = 0
     for match in sorted(matches, key=lambda match: match.start()):
         parsed_date = _parse_match(match, text[previous_end : match.start()])
         if parsed_date and match.start() >= previous_end:
             dates.append(parsed_date)
             previous_end = match.end()
-    return dates
+    return [replace(item, is_in_range=True) for item in dates] if _is_range(dates) else dates
+
+
+def _is_range(dates: list[DateMatch]) -> bool:
+    """Two different dates of one calendar in one text are a period, such as a billing month."""
+    return len({item.day_first for item in dates}) > 1 and all(
+        RANGE_SEPARATOR_PATTERN.fullmatch(item.text_before) and item.is_hijri == dates[0].is_hijri
+        for item in dates[1:]
+    )
 
 
 def _parse_match(match: re.Match[str], text_before: str) -> DateMatch | None:

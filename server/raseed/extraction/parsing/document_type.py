@@ -1,30 +1,98 @@
 """Tells invoices from credit notes and from other documents."""
 
-from raseed.extraction.parsing.amounts import TOTAL_ROLES, PrintedAmounts, Role
+from datetime import date
+from decimal import Decimal
+
+from raseed.extraction.parsing.amounts import (
+    PAYMENT_ROLES,
+    SUBTOTAL_ROLES,
+    TAX_ROLES,
+    TOTAL_ROLES,
+    PrintedAmounts,
+)
 from raseed.extraction.parsing.layout import Layout
+from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, sum_weights
+from raseed.extraction.parsing.text import has_arabic_letters
 from raseed.extraction.parsing.vocabulary import PhraseSet, load_phrases
 
+WEIGHTS = {
+    "invoice_title": 2.0,
+    "tax_no_label": 1.0,
+    "date": 1.0,
+    "price": 0.5,
+    "total": 1.5,
+    "confident_total": 1.0,
+    "subtotal": 1.0,
+    "tax": 1.0,
+    "payment": 1.0,
+    "other_title": -6.0,
+    "other_wording": -4.0,
+}
+MIN_INVOICE_SCORE = 3.0
 INVOICE_TITLES = load_phrases("document", "invoice_title")
 CREDIT_NOTE_TITLES = load_phrases("document", "credit_note_title")
 OTHER_TITLES = load_phrases("document", "other_title")
-TITLE_QUALIFIERS = load_phrases("document", "title_qualifier", "invoice_title")
+DOCUMENT_TITLES = load_phrases("document", "invoice_title", "credit_note_title", "other_title")
+OTHER_WORDING = load_phrases("document", "other_wording")
+TITLE_QUALIFIERS = load_phrases("document", "title_qualifier")
+INVOICE_NO_LABELS = load_phrases("identifiers", "invoice_no")
+TAX_NO_LABELS = load_phrases("identifiers", "tax_no")
+TITLE_ROW_COUNT = 15
 
 
-def is_invoice(layout: Layout, amounts: PrintedAmounts) -> bool:
-    if _has_title(layout, INVOICE_TITLES):
-        return True
-    if _has_title(layout, OTHER_TITLES):
-        return False
-    return bool(amounts.get_values(*TOTAL_ROLES, Role.SUBTOTAL, Role.CASH))
+def is_invoice(
+    layout: Layout,
+    amounts: PrintedAmounts,
+    total: FieldValue[Decimal] | None,
+    invoice_date: FieldValue[date] | None,
+) -> bool:
+    has_title = any(
+        is_invoice_title(cell.key) or INVOICE_NO_LABELS.starts(cell.key) for cell in layout.cells
+    )
+    roles = {amount.role for amount in amounts.items if amount.has_decimals}
+    evidence = collect_evidence(
+        invoice_title=has_title,
+        tax_no_label=TAX_NO_LABELS.occurs_in(layout.key),
+        date=invoice_date is not None,
+        price=bool(roles),
+        total=not roles.isdisjoint(TOTAL_ROLES) or bool(total and total.is_verified),
+        confident_total=bool(total and total.is_confident),
+        subtotal=not roles.isdisjoint(SUBTOTAL_ROLES),
+        tax=not roles.isdisjoint(TAX_ROLES),
+        payment=bool(amounts.filter_by_role(*PAYMENT_ROLES)),
+        other_title=not has_title and _has_title(layout, OTHER_TITLES),
+        other_wording=not has_title and OTHER_WORDING.occurs_in(layout.key),
+    )
+    return sum_weights(evidence, WEIGHTS) >= MIN_INVOICE_SCORE
 
 
-def is_credit_note(layout: Layout) -> bool:
-    return _has_title(layout, CREDIT_NOTE_TITLES)
+def is_credit_note(
+    layout: Layout, amounts: PrintedAmounts, total: FieldValue[Decimal] | None
+) -> bool:
+    totals = [
+        item for item in amounts.filter_by_role(*TOTAL_ROLES) if total and item.value == total.value
+    ]
+    is_negative = bool(totals) and all(item.is_negative for item in totals)
+    return is_negative or _has_title(layout, CREDIT_NOTE_TITLES)
+
+
+def is_invoice_title(key: str) -> bool:
+    return _is_title(key, INVOICE_TITLES)
 
 
 def _has_title(layout: Layout, titles: PhraseSet) -> bool:
+    return any(_is_title(cell.key, titles) for row in layout.rows[:TITLE_ROW_COUNT] for cell in row)
+
+
+def _is_title(key: str, titles: PhraseSet) -> bool:
+    """Whether the Arabic or the Latin words of `key` are a title, and not a sentence with one."""
+    if not titles.occurs_in(key):
+        return False
+    parts = (
+        " ".join(word for word in key.split() if has_arabic_letters(word) == is_arabic)
+        for is_arabic in (True, False)
+    )
     return any(
-        titles.occurs_in(cell.key)
-        and not TITLE_QUALIFIERS.remove_from(titles.remove_from(cell.key))
-        for cell in layout.cells
+        titles.occurs_in(part) and not TITLE_QUALIFIERS.remove_from(titles.remove_from(part))
+        for part in parts
     )

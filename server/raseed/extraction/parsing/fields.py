@@ -1,24 +1,30 @@
 """Reads every field of one document."""
 
 from collections.abc import Sequence
+from dataclasses import replace
+from decimal import Decimal
 from typing import Literal
 
 from raseed.extraction.einvoice.model import EInvoice
 from raseed.extraction.lines import TextLine
 from raseed.extraction.parsing.amounts import PrintedAmounts
 from raseed.extraction.parsing.arithmetic import Arithmetic
-from raseed.extraction.parsing.currency import find_currency
+from raseed.extraction.parsing.currency import find_currency, get_exponent
 from raseed.extraction.parsing.document_type import is_credit_note, is_invoice
+from raseed.extraction.parsing.einvoice_validation import remove_invalid_values
 from raseed.extraction.parsing.invoice_date import find_invoice_date
 from raseed.extraction.parsing.invoice_no import find_invoice_no
 from raseed.extraction.parsing.layout import Layout
-from raseed.extraction.parsing.merging import merge_value
+from raseed.extraction.parsing.merging import merge_amount, merge_date, merge_value
 from raseed.extraction.parsing.output import InvoiceFields, build_result
+from raseed.extraction.parsing.scoring import FieldValue
 from raseed.extraction.parsing.tax import find_tax
 from raseed.extraction.parsing.total import find_total
 from raseed.extraction.parsing.vendor_name import find_vendor_name
 from raseed.extraction.parsing.vendor_tax_no import find_vendor_tax_no
-from raseed.extraction.result import ExtractionResult, ExtractionWarning, NoInvoiceError
+from raseed.extraction.result import ExtractionResult, NoInvoiceError
+
+EMPTY_EINVOICE = EInvoice(source="qr")
 
 
 def parse_fields(
@@ -33,24 +39,40 @@ def parse_fields(
     `company_tax_no` and `company_name` identify the buyer, who is never returned as the vendor.
     Raises NoInvoiceError for any other kind of document.
     """
+    stated = remove_invalid_values(einvoice or EMPTY_EINVOICE, company_tax_no, company_name)
+    is_text_exact = source == "text"
     layout = Layout(lines)
-    amounts = PrintedAmounts(layout)
-    if einvoice is None and not is_invoice(layout, amounts):
-        raise NoInvoiceError("the text has neither an invoice title nor a labelled total")
+    currency = merge_value(stated.currency, find_currency(layout, stated.vendor_tax_no))
+    amounts = PrintedAmounts(layout, get_exponent(currency))
+    total, tax = _find_total_and_tax(Arithmetic(amounts), stated, is_text_exact)
+    printed_date = find_invoice_date(layout, stated.possible_dates)
+    if einvoice is None and not is_invoice(layout, amounts, total, printed_date):
+        raise NoInvoiceError("the text lacks the title, totals and date of an invoice")
 
-    stated = einvoice or EInvoice(source="qr")
-    arithmetic = Arithmetic(amounts)
-    total = merge_value(stated.total, find_total(arithmetic))
     fields = InvoiceFields(
         vendor_name=merge_value(stated.vendor_name, find_vendor_name(layout, company_name)),
         vendor_tax_no=merge_value(stated.vendor_tax_no, find_vendor_tax_no(layout, company_tax_no)),
         invoice_no=merge_value(stated.invoice_no, find_invoice_no(layout)),
-        invoice_date=merge_value(stated.invoice_date, find_invoice_date(layout)),
+        invoice_date=merge_date(stated, printed_date, is_text_exact),
+        tax=tax,
         total=total,
-        tax=merge_value(stated.tax, find_tax(arithmetic, total.value) if total else None),
-        currency=merge_value(stated.currency, find_currency(layout)),
+        currency=currency,
     )
-    warnings: list[ExtractionWarning] = []
-    if stated.is_credit_note or is_credit_note(layout):
-        warnings.append("credit_note")
-    return build_result(fields, einvoice.source if einvoice else source, warnings)
+    return build_result(
+        fields,
+        source=einvoice.source if einvoice else source,
+        is_credit_note=stated.is_credit_note or is_credit_note(layout, amounts, total),
+    )
+
+
+def _find_total_and_tax(
+    arithmetic: Arithmetic, stated: EInvoice, is_text_exact: bool
+) -> tuple[FieldValue[Decimal] | None, FieldValue[Decimal] | None]:
+    total = merge_amount(stated.total, find_total(arithmetic, stated.total), is_text_exact)
+    if total is None:
+        return None, None
+    tax = merge_amount(stated.tax, find_tax(arithmetic, total.value, stated.tax), is_text_exact)
+    if tax is None or tax.value > total.value:
+        return total, None
+    # The tax was chosen for this total, so it is no more certain than the total.
+    return total, replace(tax, confidence=min(tax.confidence, total.confidence))

@@ -1,27 +1,39 @@
-"""Arranges text lines in rows, and finds the text that labels a value."""
+"""Arranges text lines in rows of cells, and finds the text that labels a value."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import takewhile
 
 from raseed.extraction.lines import TextLine
 from raseed.extraction.parsing.numbers import PERCENTAGE_PATTERN
-from raseed.extraction.parsing.text import count_digits, normalize_text
+from raseed.extraction.parsing.rows import group_rows, measure_horizontal_overlap
+from raseed.extraction.parsing.text import count_digits, has_arabic_letters
 from raseed.extraction.parsing.vocabulary import build_key
 
 # Distances are in line heights.
-MAX_ROW_OFFSET = 0.55
-MAX_VERTICAL_GAP = 2.5
+MAX_COLUMN_GAP = 2.5
+MAX_OFFSET_LABEL_DISTANCE = 1.1
 MAX_ROW_DISTANCE = 4
 MAX_LABEL_DIGIT_COUNT = 2
+MAX_LABELS_PER_SIDE = 3
+MIN_RELIABLE_CONFIDENCE = 0.85
 
 
 @dataclass(frozen=True, eq=False)
 class Cell:
     line: TextLine
-    text: str
     key: str
-    """`text` as `build_key` returns it, for matching against the vocabulary."""
+    """The text as `build_key` returns it, for matching against the vocabulary."""
+    has_value: bool
     row_index: int
+
+    @property
+    def text(self) -> str:
+        return self.line.text
+
+    @property
+    def is_reliable(self) -> bool:
+        return self.line.confidence >= MIN_RELIABLE_CONFIDENCE
 
 
 class Layout:
@@ -29,32 +41,45 @@ class Layout:
 
     def __init__(self, lines: Iterable[TextLine]) -> None:
         self.rows = [
-            [_build_cell(line, row_index) for line in sorted(row, key=lambda line: line.left)]
-            for row_index, row in enumerate(_group_rows(lines))
+            [_build_cell(line, row_index) for line in row]
+            for row_index, row in enumerate(group_rows(lines))
         ]
         self.cells = [cell for row in self.rows for cell in row]
         self.text = "\n".join(" ".join(cell.text for cell in row) for row in self.rows)
+        self.row_keys = [" ".join(cell.key for cell in row if cell.key) for row in self.rows]
+        self.key = "\n".join(self.row_keys)
 
-    def get_row_key(self, row_index: int) -> str:
-        return _join_keys(cell.key for cell in self.rows[row_index])
+    def find_row_labels(self, cell: Cell) -> list[str]:
+        """Return the labels before `cell`, or else those after it, which may be another value's."""
+        left_keys, right_keys = self._find_side_labels(cell)
+        return self.find_preceding_labels(cell) or left_keys + right_keys
 
-    def find_row_labels(self, cell: Cell, inline_label: str) -> list[str]:
-        """Return the keys that may label a value in `cell`, the most likely first.
+    def find_preceding_labels(self, cell: Cell) -> list[str]:
+        """Return the Latin keys to the left of `cell` and the Arabic keys to its right."""
+        left_keys, right_keys = self._find_side_labels(cell)
+        latin_keys = [key for key in left_keys if not all(map(has_arabic_letters, key.split()))]
+        return latin_keys + [key for key in right_keys if has_arabic_letters(key)]
 
-        `inline_label` is the text beside the value in `cell` itself. A label in another cell is
-        to the left in English and to the right in Arabic; bilingual invoices print both.
-        """
-        row = self.rows[cell.row_index]
-        index = row.index(cell)
-        left_keys = list(_take_label_keys(reversed(row[:index])))
-        right_keys = list(_take_label_keys(row[index + 1 :]))
-        inline_key = build_key(inline_label)
-        preceding_keys = (
-            [key for key in left_keys if key.isascii()],
-            [key for key in right_keys if not key.isascii()],
-        )
-        labels = [_join_keys([*reversed(keys), inline_key]) for keys in preceding_keys]
-        return list(dict.fromkeys(filter(None, [inline_key, *labels, *left_keys, *right_keys])))
+    def find_offset_labels(self, cell: Cell) -> list[str]:
+        """Return the keys slightly above or below `cell`'s row, as in a label of two lines."""
+        start = max(cell.row_index - 1, 0)
+        distance_by_key = {
+            other.key: abs(other.line.center_y - cell.line.center_y) / cell.line.height
+            for row in self.rows[start : cell.row_index + 2]
+            if not any(other.has_value for other in row)
+            for other in row
+        }
+        keys = sorted(distance_by_key, key=distance_by_key.__getitem__)
+        return [key for key in keys if key and distance_by_key[key] < MAX_OFFSET_LABEL_DISTANCE]
+
+    def find_heading(self, cell: Cell) -> str:
+        above = self.find_cell_above(cell)
+        return above.key if above and not above.has_value else ""
+
+    def find_labels(self, cell: Cell, inline_label: str) -> list[str]:
+        """Return the keys of `inline_label`, the labels beside `cell` and the heading above it."""
+        keys = [build_key(inline_label), *self.find_row_labels(cell), self.find_heading(cell)]
+        return [key for key in keys if key]
 
     def find_cell_above(self, cell: Cell) -> Cell | None:
         start = max(cell.row_index - MAX_ROW_DISTANCE, 0)
@@ -64,59 +89,30 @@ class Layout:
         start = cell.row_index + 1
         return _find_aligned_cell(cell, self.rows[start : start + MAX_ROW_DISTANCE])
 
-    def find_labels(self, cell: Cell, inline_label: str) -> list[str]:
-        """Return `find_row_labels`, followed by the column heading if `cell` has one."""
-        above = self.find_cell_above(cell)
-        headings = _take_label_keys([above] if above else [])
-        return [*self.find_row_labels(cell, inline_label), *headings]
+    def _find_side_labels(self, cell: Cell) -> tuple[list[str], list[str]]:
+        row = self.rows[cell.row_index]
+        index = row.index(cell)
+        return _take_label_keys(reversed(row[:index])), _take_label_keys(row[index + 1 :])
 
 
 def _build_cell(line: TextLine, row_index: int) -> Cell:
-    text = normalize_text(line.text)
-    return Cell(line, text, build_key(text), row_index)
+    digit_count = count_digits(PERCENTAGE_PATTERN.sub("", line.text))
+    has_value = digit_count > MAX_LABEL_DIGIT_COUNT
+    return Cell(line, build_key(line.text), has_value, row_index)
 
 
-def _group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
-    rows: list[list[TextLine]] = []
-    for line in sorted(lines, key=lambda line: (line.page_index, line.center_y)):
-        if not line.text.strip() or line.height <= 0:
-            continue
-        if rows and _belongs_to_row(line, rows[-1]):
-            rows[-1].append(line)
-        else:
-            rows.append([line])
-    return rows
-
-
-def _belongs_to_row(line: TextLine, row: list[TextLine]) -> bool:
-    neighbor = min(row, key=lambda other: abs(other.center_x - line.center_x))
-    max_offset = MAX_ROW_OFFSET * min(line.height, neighbor.height)
-    return line.page_index == neighbor.page_index and line.center_y - neighbor.center_y < max_offset
-
-
-def _take_label_keys(cells: Iterable[Cell]) -> Iterator[str]:
-    """Yield the keys of `cells` up to the first cell that holds a value of its own."""
-    for cell in cells:
-        if count_digits(PERCENTAGE_PATTERN.sub("", cell.text)) > MAX_LABEL_DIGIT_COUNT:
-            return
-        if cell.key:
-            yield cell.key
+def _take_label_keys(cells: Iterable[Cell]) -> list[str]:
+    """Return the keys of `cells` up to the first cell that holds a value of its own."""
+    label_cells = takewhile(lambda cell: not cell.has_value, cells)
+    return [cell.key for cell in label_cells if cell.key][:MAX_LABELS_PER_SIDE]
 
 
 def _find_aligned_cell(cell: Cell, rows: Iterable[list[Cell]]) -> Cell | None:
     line = cell.line
     for row in rows:
-        other = max(row, key=lambda other: _measure_horizontal_overlap(line, other.line))
-        if _measure_horizontal_overlap(line, other.line) > 0:
+        other = max(row, key=lambda other: measure_horizontal_overlap(line, other.line))
+        if measure_horizontal_overlap(line, other.line) > 0:
             gap = max(line.top, other.line.top) - min(line.bottom, other.line.bottom)
-            is_near = gap < MAX_VERTICAL_GAP * line.height
+            is_near = gap < MAX_COLUMN_GAP * line.height
             return other if is_near and other.line.page_index == line.page_index else None
     return None
-
-
-def _measure_horizontal_overlap(first: TextLine, second: TextLine) -> float:
-    return min(first.right, second.right) - max(first.left, second.left)
-
-
-def _join_keys(keys: Iterable[str]) -> str:
-    return " ".join(filter(None, keys))

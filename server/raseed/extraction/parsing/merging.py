@@ -1,9 +1,21 @@
-"""Combines a value from the QR code or the XML with the printed one."""
+"""Combines a value stated in the QR code or the XML with the printed one.
 
+The stated value wins, because OCR is the likelier source of a difference. Only print that is too
+well supported to be a misreading contradicts it; the employee then enters the value.
+"""
+
+from datetime import date
+from decimal import Decimal
+
+from rapidfuzz.distance import Hamming
+
+from raseed.extraction.einvoice.model import EInvoice
 from raseed.extraction.parsing.scoring import FieldValue, Value
 
-EINVOICE_CONFIDENCE = 0.97
+STATED_CONFIDENCE = 0.97
 CONFIRMED_CONFIDENCE = 0.99
+MISMATCH_CONFIDENCE = 0.5
+MISMATCH_EVIDENCE = "contradicts_qr_code"
 
 
 def merge_value(
@@ -12,5 +24,39 @@ def merge_value(
     if stated is None:
         return printed
     if printed and printed.value == stated:
-        return FieldValue(stated, CONFIRMED_CONFIDENCE, ("einvoice", "printed"))
-    return FieldValue(stated, EINVOICE_CONFIDENCE, ("einvoice",))
+        return _confirm_value(stated)
+    return FieldValue(stated, STATED_CONFIDENCE, ("einvoice",))
+
+
+def merge_amount(
+    stated: Decimal | None, printed: FieldValue[Decimal] | None, is_text_exact: bool
+) -> FieldValue[Decimal] | None:
+    if stated is None or printed is None or printed.value == stated or not printed.is_confident:
+        return merge_value(stated, printed)
+    if printed.value.quantize(stated) == stated:  # The QR code has fewer decimals.
+        return _confirm_value(printed.value)
+    if "label" in printed.evidence and (is_text_exact or printed.is_verified):
+        return _mark_mismatch(printed)
+    return merge_value(stated, printed)
+
+
+def merge_date(
+    einvoice: EInvoice, printed: FieldValue[date] | None, is_text_exact: bool
+) -> FieldValue[date] | None:
+    stated = einvoice.invoice_date
+    if stated is None or printed is None or not printed.is_confident:
+        return merge_value(stated, printed)
+    if printed.value in einvoice.possible_dates:
+        return _confirm_value(printed.value)
+    is_misread = not is_text_exact and Hamming.distance(str(stated), str(printed.value)) == 1
+    if {"label", "reliable_text", "gregorian"} <= set(printed.evidence) and not is_misread:
+        return _mark_mismatch(printed)
+    return merge_value(stated, printed)
+
+
+def _confirm_value(value: Value) -> FieldValue[Value]:
+    return FieldValue(value, CONFIRMED_CONFIDENCE, ("einvoice", "printed"))
+
+
+def _mark_mismatch(printed: FieldValue[Value]) -> FieldValue[Value]:
+    return FieldValue(printed.value, MISMATCH_CONFIDENCE, (*printed.evidence, MISMATCH_EVIDENCE))

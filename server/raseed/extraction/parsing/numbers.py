@@ -2,7 +2,6 @@
 
 import re
 from collections import Counter
-from collections.abc import Iterable
 from dataclasses import dataclass
 from decimal import Decimal
 
@@ -25,7 +24,7 @@ DATE_OR_TIME_PATTERN = re.compile(
 )
 SPLIT_DECIMALS_PATTERN = re.compile(r"(?<=[0-9])(?: ?([.,]) | ([.,]))(?=[0-9]{2}(?![0-9.,]))")
 SPACE_GROUPED_PATTERN = re.compile(r"\D*([1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,][0-9]{2,3})?\D*")
-TWO_DECIMALS_PATTERN = re.compile(r"[0-9]([.,])[0-9]{2}(?![0-9.,])")
+MISSING_POINT_PATTERN = re.compile(r"^([0-9]+) ([0-9]{2})$")
 
 
 @dataclass(frozen=True)
@@ -37,10 +36,12 @@ class AmountMatch:
     text_after: str
 
 
-def detect_decimal_separator(texts: Iterable[str], default: str = ".") -> str:
-    """Return the separator that most numbers with two decimals use in `texts`."""
-    counts = Counter(TWO_DECIMALS_PATTERN.findall("\n".join(texts)))
-    return counts.most_common(1)[0][0] if counts else default
+def detect_decimal_separator(text: str, currency_exponent: int) -> str:
+    """Return the separator that most amounts in `text` have before their decimals."""
+    if currency_exponent == 0:
+        return ""
+    counts = Counter(re.findall(rf"[0-9]([.,])[0-9]{{{currency_exponent}}}(?![0-9.,])", text))
+    return counts.most_common(1)[0][0] if counts else "."
 
 
 def find_percentages(text: str) -> list[Decimal]:
@@ -78,8 +79,8 @@ def parse_amount(text: str, decimal_separator: str = ".") -> Decimal | None:
 
 
 def _join_split_numbers(text: str) -> str:
-    """Remove the spaces in "12. 50", and in "1 250.00" if `text` has no other number."""
-    text = SPLIT_DECIMALS_PATTERN.sub(r"\1\2", text)
+    """Repair "12. 50", and "12 50" or "1 250.00" if `text` has no other number."""
+    text = SPLIT_DECIMALS_PATTERN.sub(r"\1\2", MISSING_POINT_PATTERN.sub(r"\1.\2", text))
     if match := SPACE_GROUPED_PATTERN.fullmatch(text):
         return text.replace(match[1], match[1].replace(" ", ""))
     return text

@@ -7,7 +7,8 @@ from decimal import ROUND_HALF_UP, Decimal
 
 from pydantic.alias_generators import to_camel
 
-from raseed.extraction.parsing.currency import DEFAULT_EXPONENT, EXPONENT_BY_CODE
+from raseed.extraction.parsing.currency import get_exponent
+from raseed.extraction.parsing.merging import MISMATCH_EVIDENCE
 from raseed.extraction.parsing.scoring import FieldValue
 from raseed.extraction.parsing.text import normalize_text
 from raseed.extraction.result import (
@@ -33,7 +34,7 @@ class InvoiceFields:
 
 
 def build_result(
-    fields: InvoiceFields, source: ExtractionSource, warnings: list[ExtractionWarning]
+    fields: InvoiceFields, *, source: ExtractionSource, is_credit_note: bool
 ) -> ExtractionResult:
     unit = _get_minor_unit(fields)
     total = _round_amount(fields.total, unit)
@@ -46,6 +47,9 @@ def build_result(
         confidences["subtotal"] = min(confidences["total"], confidences["tax"])
 
     evidence_by_name = {name: field.evidence for name, field in field_by_name.items()}
+    warnings: list[ExtractionWarning] = ["credit_note"] if is_credit_note else []
+    if any(MISMATCH_EVIDENCE in evidence for evidence in evidence_by_name.values()):
+        warnings.append("qr_mismatch")
     return ExtractionResult(
         vendor_name=_format_text(fields.vendor_name, MAX_VENDOR_NAME_LENGTH),
         vendor_tax_no=_format_text(fields.vendor_tax_no, MAX_IDENTIFIER_LENGTH),
@@ -65,11 +69,9 @@ def build_result(
 
 def _get_minor_unit(fields: InvoiceFields) -> Decimal:
     """Return the currency's smallest unit. Without a currency, a third decimal is kept."""
-    if fields.currency:
-        return Decimal(10) ** -EXPONENT_BY_CODE[fields.currency.value]
-    unit = Decimal(10) ** -DEFAULT_EXPONENT
+    unit = Decimal(10) ** -get_exponent(fields.currency)
     has_third_decimal = any(field.value % unit for field in (fields.total, fields.tax) if field)
-    return unit / 10 if has_third_decimal else unit
+    return unit / 10 if has_third_decimal and fields.currency is None else unit
 
 
 def _round_amount(field: FieldValue[Decimal] | None, unit: Decimal) -> Decimal | None:

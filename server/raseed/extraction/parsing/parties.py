@@ -1,34 +1,49 @@
-"""Finds the blocks of an invoice that describe the seller and the buyer."""
+"""Tells whether a cell describes the seller or the buyer."""
+
+from enum import Enum, auto
 
 from raseed.extraction.parsing.layout import Cell, Layout
-from raseed.extraction.parsing.vocabulary import PhraseSet, build_key, load_phrases
+from raseed.extraction.parsing.vocabulary import build_key, load_phrases
 
-BUYER_LABELS = load_phrases("document", "buyer")
-SELLER_LABELS = load_phrases("document", "seller")
+
+class Party(Enum):
+    SELLER = auto()
+    BUYER = auto()
+
+
+LABELS_BY_PARTY = {
+    Party.BUYER: load_phrases("document", "buyer"),
+    Party.SELLER: load_phrases("document", "seller"),
+}
 PARTY_QUALIFIERS = load_phrases("document", "party_qualifier")
 MAX_BLOCK_LINE_COUNT = 6
 
 
-def is_party_heading(key: str, labels: PhraseSet) -> bool:
-    """Whether `key` is one of `labels` alone: "customer name" is, "customer copy" is not."""
-    return labels.occurs_in(key) and not PARTY_QUALIFIERS.remove_from(labels.remove_from(key))
+def parse_party_label(key: str) -> Party | None:
+    """Return the party if `key` is only its label: "customer name" is, "customer copy" is not."""
+    for party, labels in LABELS_BY_PARTY.items():
+        if labels.occurs_in(key) and not PARTY_QUALIFIERS.remove_from(labels.remove_from(key)):
+            return party
+    return None
 
 
-def has_party_label(layout: Layout, cell: Cell, labels: PhraseSet) -> bool:
+def find_labelled_party(layout: Layout, cell: Cell) -> Party | None:
+    """Return the party whose label is in `cell`, beside it or directly above it."""
     inline_label, colon, _ = cell.text.partition(":")
-    keys = layout.find_labels(cell, inline_label if colon else "")
-    return any(is_party_heading(key, labels) for key in keys)
+    keys = [
+        build_key(inline_label) if colon else "",
+        layout.find_heading(cell),
+        *layout.find_preceding_labels(cell)[:1],
+    ]
+    return next(filter(None, map(parse_party_label, keys)), None)
 
 
-def is_in_buyer_block(layout: Layout, cell: Cell) -> bool:
-    current: Cell | None = cell
+def find_block_party(layout: Layout, cell: Cell) -> Party | None:
+    """Return the party of the nearest labelled cell in the column that ends with `cell`."""
     for _ in range(MAX_BLOCK_LINE_COUNT):
-        if current is None:
-            break
-        key = build_key(current.text.partition(":")[0])
-        if is_party_heading(key, SELLER_LABELS):
-            break
-        if is_party_heading(key, BUYER_LABELS):
-            return True
-        current = layout.find_cell_above(current)
-    return False
+        party = find_labelled_party(layout, cell)
+        above = layout.find_cell_above(cell)
+        if party or above is None:
+            return party
+        cell = above
+    return None

@@ -10,11 +10,14 @@ from collections.abc import Mapping, Set
 from dataclasses import dataclass
 from typing import Generic, TypeVar
 
+from raseed.extraction.result import MIN_PREFILL_CONFIDENCE
+
 Value = TypeVar("Value")
 
 # A candidate without a rival needs a score of 2.5 for the prefill confidence of 0.6.
 NO_CANDIDATE_SCORE = 2.0
 MAX_PRINT_CONFIDENCE = 0.98
+ARITHMETIC_EVIDENCE = frozenset({"sum", "cash_minus_change"})
 
 
 @dataclass(frozen=True)
@@ -22,6 +25,15 @@ class FieldValue(Generic[Value]):
     value: Value
     confidence: float
     evidence: tuple[str, ...]
+
+    @property
+    def is_confident(self) -> bool:
+        return self.confidence >= MIN_PREFILL_CONFIDENCE
+
+    @property
+    def is_verified(self) -> bool:
+        """Whether other printed amounts add up to this one, which rules out a misreading."""
+        return not ARITHMETIC_EVIDENCE.isdisjoint(self.evidence)
 
 
 def select_candidate(

@@ -2,40 +2,63 @@
 
 from decimal import Decimal
 
-from raseed.extraction.parsing.amounts import Role
-from raseed.extraction.parsing.arithmetic import Arithmetic, is_plausible_tax
+from raseed.extraction.parsing.amounts import SUBTOTAL_ROLES, Role, is_plausible_tax
+from raseed.extraction.parsing.arithmetic import Arithmetic
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 
 WEIGHTS = {
-    "tax_label": 2.3,
+    "einvoice": 3.0,
+    "label": 3.0,
     "total_tax_label": 1.0,
-    "sum_of_taxes": 2.0,
-    "completes_subtotal": 2.0,
+    "sum_of_taxes": 3.0,
+    "sum": 2.0,
     "net_amount_printed": 1.0,
-    "known_rate": 2.0,
+    "known_rate": 2.2,
+    "contradicts_subtotal": -1.0,
+    "other_label": -4.0,
+    "integer": -2.0,
+    "zero": -1.0,
+    "unreliable_text": -1.0,
 }
 
 
-def find_tax(arithmetic: Arithmetic, total: Decimal) -> FieldValue[Decimal] | None:
-    values = sorted(arithmetic.amounts.values | arithmetic.tax_sums)
+def find_tax(
+    arithmetic: Arithmetic, total: Decimal, stated_tax: Decimal | None
+) -> FieldValue[Decimal] | None:
+    """`stated_tax`, from a QR code or XML, counts as evidence for the same printed value."""
+    values = arithmetic.labelled_taxes | arithmetic.tax_sums
+    values |= {
+        tax for tax in arithmetic.amounts.values if arithmetic.is_tax_at_known_rate(total, tax)
+    }
     evidence_by_value = {
-        value: _collect_tax_evidence(arithmetic, total, value)
-        for value in values
-        if is_plausible_tax(total, value)
-        and (
-            value in arithmetic.labelled_taxes | arithmetic.tax_sums
-            or arithmetic.is_tax_at_known_rate(total, value)
-        )
+        tax: _collect_evidence(arithmetic, total, tax)
+        | collect_evidence(einvoice=tax == stated_tax)
+        for tax in sorted(values)
+        if is_plausible_tax(total, tax)
     }
     return select_candidate(evidence_by_value, WEIGHTS)
 
 
-def _collect_tax_evidence(arithmetic: Arithmetic, total: Decimal, tax: Decimal) -> set[str]:
-    return collect_evidence(
-        tax_label=tax in arithmetic.labelled_taxes,
-        total_tax_label=tax in arithmetic.amounts.get_values(Role.TOTAL_TAX),
-        sum_of_taxes=tax in arithmetic.tax_sums - arithmetic.labelled_taxes,
-        completes_subtotal=arithmetic.is_labelled_sum(total, tax),
+def _collect_evidence(arithmetic: Arithmetic, total: Decimal, tax: Decimal) -> set[str]:
+    occurrences = [item for item in arithmetic.amounts.items if item.value == tax]
+    roles = {item.role for item in occurrences}
+    is_labelled = tax in arithmetic.labelled_taxes
+    subtotals = arithmetic.get_last_values(*SUBTOTAL_ROLES)
+    is_sum = arithmetic.is_labelled_sum(total, tax) or total - tax in subtotals
+    evidence = collect_evidence(
+        label=is_labelled,
+        total_tax_label=Role.TOTAL_TAX in roles,
+        sum_of_taxes=tax in arithmetic.tax_sums,
+        sum=is_sum,
         net_amount_printed=arithmetic.is_net_amount_printed(total, tax),
         known_rate=arithmetic.is_tax_at_known_rate(total, tax),
+        contradicts_subtotal=bool(subtotals - {total}) and not is_sum,
+        other_label=not is_labelled and not roles.isdisjoint({Role.SURCHARGE, Role.DISCOUNT}),
+        zero=tax == 0 and any(arithmetic.labelled_taxes),
     )
+    if occurrences:
+        evidence |= collect_evidence(
+            integer=not any(item.has_decimals for item in occurrences),
+            unreliable_text=not any(item.cell.is_reliable for item in occurrences),
+        )
+    return evidence

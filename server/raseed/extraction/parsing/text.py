@@ -6,6 +6,7 @@ import unicodedata
 ARABIC_NUMBER_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--")
 LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "ـ'’")
 WORD_PATTERN = re.compile(r"[^\W\d_]+|#")
+MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z]{3})1(?![0-9.,%])")
 ARABIC_LETTER_PATTERN = re.compile("[ء-ي]")
 
 
@@ -27,7 +28,7 @@ def fold_text(text: str) -> str:
 
 def split_words(text: str) -> list[str]:
     """Return the folded words of `text`, without digits or punctuation. "#" counts as a word."""
-    return WORD_PATTERN.findall(fold_text(text))
+    return WORD_PATTERN.findall(MISREAD_LETTER_PATTERN.sub(_restore_letter, fold_text(text)))
 
 
 def count_letters(text: str) -> int:
@@ -40,3 +41,8 @@ def count_digits(text: str) -> int:
 
 def has_arabic_letters(text: str) -> bool:
     return ARABIC_LETTER_PATTERN.search(text) is not None
+
+
+def _restore_letter(match: re.Match[str]) -> str:
+    """OCR reads "Total" as "T0tal" or "Tota1"."""
+    return "o" if match[0] == "0" else "l"

@@ -2,61 +2,110 @@
 
 from decimal import Decimal
 
-from raseed.extraction.parsing.amounts import TOTAL_ROLES, Role
-from raseed.extraction.parsing.arithmetic import Arithmetic, is_plausible_tax
+from raseed.extraction.parsing.amounts import (
+    PAYMENT_ROLES,
+    TOTAL_ROLES,
+    Role,
+    is_plausible_tax,
+)
+from raseed.extraction.parsing.arithmetic import ZERO, Arithmetic
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 
 WEIGHTS = {
-    "total_label": 2.5,
+    "einvoice": 4.0,
+    "label": 2.5,
     "grand_total_label": 1.0,
     "last_total": 0.7,
-    "paid": 1.5,
-    "cash_minus_change": 3.0,
-    "subtotal_plus_tax": 2.5,
-    "repeated": 0.5,
-    "rounded": 2.0,
-    "before_rounding": -4.0,
-    "before_tax": -3.0,
+    "paid": 1.8,
+    "repeated": 0.8,
+    "largest": 1.2,
+    "cash_minus_change": 3.2,
+    "sum": 2.8,
+    "adjusted": 1.5,
+    "superseded": -4.5,
+    "not_printed": -1.2,
+    "integer_among_decimals": -2.5,
+    "unreliable_text": -1.0,
 }
-MAX_ROUNDING = Decimal("0.05")
+CASH_ROUNDING_UNIT = Decimal("0.05")
+MAX_UNLABELLED_CANDIDATE_COUNT = 30
 
 
-def find_total(arithmetic: Arithmetic) -> FieldValue[Decimal] | None:
-    amounts = arithmetic.amounts
-    values = amounts.get_values(*TOTAL_ROLES, Role.PAYMENT, Role.CASH, Role.SUBTOTAL)
-    evidence = {
-        value: _collect_total_evidence(arithmetic, value) for value in sorted(values) if value
+def find_total(arithmetic: Arithmetic, stated_total: Decimal | None) -> FieldValue[Decimal] | None:
+    """`stated_total`, from a QR code or XML, counts as evidence for the same printed value."""
+    candidates = _TotalCandidates(arithmetic)
+    evidence_by_value = {
+        value: candidates.collect_evidence(value) | collect_evidence(einvoice=value == stated_total)
+        for value in sorted(candidates.values, reverse=True)
     }
-    return select_candidate(evidence, WEIGHTS)
+    return select_candidate(evidence_by_value, WEIGHTS)
 
 
-def _collect_total_evidence(arithmetic: Arithmetic, value: Decimal) -> set[str]:
-    amounts = arithmetic.amounts
-    items = [item for item in amounts.items if not item.is_in_tax_summary]
-    roles = [item.role for item in items if item.value == value]
-    totals = [item.value for item in items if item.role in TOTAL_ROLES and item.value]
-    taxes = {
-        tax
-        for tax in arithmetic.labelled_taxes | arithmetic.tax_sums
-        if tax and is_plausible_tax(value, tax)
-    }
-    return collect_evidence(
-        total_label=value in totals,
-        grand_total_label=Role.GRAND_TOTAL in roles,
-        last_total=totals[-1:] == [value],
-        paid=Role.PAYMENT in roles
-        or (Role.CASH in roles and not any(amounts.get_values(Role.CHANGE))),
-        cash_minus_change=arithmetic.is_cash_minus_change(value),
-        subtotal_plus_tax=any(
-            arithmetic.is_labelled_sum(value, tax) or arithmetic.is_net_amount_printed(value, tax)
-            for tax in taxes
-        ),
-        repeated=len(roles) > 1,
-        rounded=any(_is_rounded_to(other, value) for other in arithmetic.bases),
-        before_rounding=any(_is_rounded_to(value, other) for other in totals),
-        before_tax=any(value + tax in totals for tax in taxes),
-    )
+class _TotalCandidates:
+    def __init__(self, arithmetic: Arithmetic) -> None:
+        self.arithmetic = arithmetic
+        self.amounts = [item for item in arithmetic.amounts.items if not item.is_in_tax_summary]
+        self.totals = [item for item in self.amounts if item.role in TOTAL_ROLES and item.value]
+        self.taxes = (arithmetic.labelled_taxes | arithmetic.tax_sums) - {ZERO}
+        self.has_change = any(arithmetic.get_last_values(Role.CHANGE))
+        charges = (item for item in self.amounts if item.role not in (*PAYMENT_ROLES, Role.CHANGE))
+        self.max_charge = max((item.value for item in charges if item.has_decimals), default=ZERO)
+        self.max_taxed_value = self._find_max_taxed_value()
+        self.values = {
+            *arithmetic.bases,
+            *arithmetic.get_last_values(*PAYMENT_ROLES),
+            *arithmetic.net_payments,
+            self.max_taxed_value,
+            self.max_charge,
+        } - {ZERO}
 
+    def collect_evidence(self, value: Decimal) -> set[str]:
+        occurrences = [item for item in self.amounts if item.value == value]
+        roles = {item.role for item in occurrences}
+        is_integer = bool(occurrences) and not any(item.has_decimals for item in occurrences)
+        return collect_evidence(
+            label=not roles.isdisjoint(TOTAL_ROLES),
+            grand_total_label=Role.GRAND_TOTAL in roles,
+            last_total=bool(self.totals) and self.totals[-1].value == value,
+            paid=not roles.isdisjoint(PAYMENT_ROLES) and not self.has_change,
+            repeated=len({item.cell.row_index for item in occurrences}) > 1,
+            largest=value == self.max_charge,
+            cash_minus_change=value in self.arithmetic.net_payments,
+            sum=value == self.max_taxed_value or self._is_sum_with_labelled_tax(value),
+            adjusted=any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases),
+            superseded=any(
+                self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
+            ),
+            not_printed=not occurrences,
+            integer_among_decimals=is_integer and value < self.max_charge,
+            unreliable_text=bool(occurrences)
+            and not any(item.cell.is_reliable for item in occurrences),
+        )
 
-def _is_rounded_to(exact: Decimal, rounded: Decimal) -> bool:
-    return 0 < abs(exact - rounded) < MAX_ROUNDING and rounded % MAX_ROUNDING == 0
+    def _find_max_taxed_value(self) -> Decimal:
+        """Line items have a tax breakdown too; the largest amount with one is the total."""
+        values = sorted(self.arithmetic.amounts.values, reverse=True)
+        candidates = values[:MAX_UNLABELLED_CANDIDATE_COUNT]
+        value = next(filter(self.arithmetic.has_tax_breakdown, candidates), ZERO)
+        return value if value in self.arithmetic.bases or value >= self.max_charge else ZERO
+
+    def _is_sum_with_labelled_tax(self, total: Decimal) -> bool:
+        return any(
+            self.arithmetic.is_labelled_sum(total, tax)
+            or self.arithmetic.is_net_amount_printed(total, tax)
+            for tax in self.taxes
+            if is_plausible_tax(total, tax)
+        )
+
+    def _leads_to(self, base: Decimal, total: Decimal, taxes: set[Decimal]) -> bool:
+        """Whether `total` is `base` after tax, adjustments or rounding, and is printed below it."""
+        is_rounded = 0 < abs(total - base) < CASH_ROUNDING_UNIT and total % CASH_ROUNDING_UNIT == 0
+        if not is_rounded and not any(self.arithmetic.is_sum(base, tax, total) for tax in taxes):
+            return False
+        base_row_indexes = [item.cell.row_index for item in self.amounts if item.value == base]
+        return bool(base_row_indexes) and any(
+            item.value == total
+            and item.cell.row_index >= base_row_indexes[0]
+            and (is_rounded or item.role in (*TOTAL_ROLES, Role.PAYMENT))
+            for item in self.amounts
+        )

@@ -11,12 +11,12 @@ from rapidfuzz.distance import Levenshtein
 
 from raseed.extraction.parsing.text import split_words
 
-ARABIC_ARTICLE_PATTERN = re.compile("^ال(?=...)")
+ARABIC_ARTICLE_PATTERN = re.compile("^(?:[وب]?ال|لل)(?=...)")
 # A shorter phrase must be a whole word; a longer one also matches where OCR dropped the spaces.
-MIN_SUBSTRING_LENGTH = 5
+MIN_SUBSTRING_LENGTH = 6
 MIN_CORRECTABLE_WORD_LENGTH = 5
 SPELLING_VOCABULARIES = ("amounts", "identifiers", "document")
-SPELLING_CACHE_SIZE = 8192
+CACHE_SIZE = 8192
 
 
 class PhraseSet:
@@ -31,6 +31,9 @@ class PhraseSet:
 
     def starts(self, key: str) -> bool:
         return self.pattern.match(key) is not None
+
+    def ends(self, key: str) -> bool:
+        return any(match.end() == len(key) for match in self.pattern.finditer(key))
 
     def remove_from(self, key: str) -> str:
         return " ".join(self.pattern.sub(" ", key).split())
@@ -58,6 +61,7 @@ def find_list_name(
     return None
 
 
+@lru_cache(maxsize=CACHE_SIZE)
 def build_key(text: str) -> str:
     """Return the folded words of `text`, with one-letter OCR errors in labels corrected."""
     return " ".join(map(_correct_spelling, _split_stems(text)))
@@ -70,7 +74,7 @@ def _split_stems(text: str) -> list[str]:
 def _build_phrase_pattern(phrase: str) -> str:
     stems = _split_stems(phrase)
     pattern = " ?".join(stems)
-    is_substring = phrase.isascii() and len("".join(stems)) >= MIN_SUBSTRING_LENGTH
+    is_substring = len("".join(stems)) >= MIN_SUBSTRING_LENGTH
     # The lookbehind follows the first letter, which lets `re` skip to that letter.
     return pattern if is_substring else rf"{pattern[0]}(?<!\S.){pattern[1:]}(?!\S)"
 
@@ -87,7 +91,7 @@ def _load_known_words() -> list[str]:
     return [stem for stem in stems if len(stem) >= MIN_CORRECTABLE_WORD_LENGTH]
 
 
-@lru_cache(maxsize=SPELLING_CACHE_SIZE)
+@lru_cache(maxsize=CACHE_SIZE)
 def _correct_spelling(word: str) -> str:
     if len(word) < MIN_CORRECTABLE_WORD_LENGTH - 1:
         return word
