@@ -13,7 +13,7 @@ from raseed.extraction.parsing.numbers import (
     find_amounts,
     find_percentages,
 )
-from raseed.extraction.parsing.text import count_letters
+from raseed.extraction.parsing.text import count_letters, is_sentence
 from raseed.extraction.parsing.vocabulary import (
     build_key,
     find_list_name,
@@ -40,6 +40,7 @@ class Role(StrEnum):
     CASH = auto()
     PAYMENT = auto()
     TOTAL = auto()
+    AMOUNT = auto()
     UNLABELLED = auto()
 
 
@@ -124,6 +125,8 @@ def _is_integer_amount(match: AmountMatch) -> bool:
 
 
 def _find_role(layout: Layout, cell: Cell, match: AmountMatch) -> Role:
+    if is_sentence(cell.text):
+        return Role.UNLABELLED
     labels = (
         key for key in _iterate_labels(layout, cell, match) if key.count(" ") < MAX_LABEL_WORD_COUNT
     )

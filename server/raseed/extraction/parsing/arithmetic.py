@@ -51,6 +51,10 @@ class Arithmetic:
             abs(total * rate / (100 + rate) - tax) <= TAX_TOLERANCE for rate in self.tax_rates
         )
 
+    def is_tax_on_subtotal(self, tax: Decimal) -> bool:
+        subtotals = self.get_last_values(*SUBTOTAL_ROLES)
+        return any(self.is_tax_at_known_rate(subtotal + tax, tax) for subtotal in subtotals)
+
     def is_net_amount_printed(self, total: Decimal, tax: Decimal) -> bool:
         values = self.amounts.values
         return tax > 0 and any(total - tax - rounding in values for rounding in self.roundings)

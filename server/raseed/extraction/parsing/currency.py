@@ -12,6 +12,7 @@ from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary import load_vocabulary
 
 WEIGHTS = {"printed": 2.0, "most_frequent": 0.8, "repeated": 1.5, "country": 3.4}
+OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")
 DEFAULT_EXPONENT = 2
 EXPONENT_BY_CODE: dict[str, int] = {
     currency.code: currency.exponent for currency in Currency if currency.exponent is not None
@@ -37,7 +38,9 @@ def find_currency(layout: Layout, stated_tax_no: str | None) -> FieldValue[str] 
         )
     if SAUDI_TAX_NO_PATTERN.search(stated_tax_no or layout.text):
         evidence_by_code["SAR"].add("country")
-    elif is_from_united_states(layout):
+    elif counts.keys().isdisjoint(OTHER_DOLLAR_CODES) and (
+        "$" in layout.text or is_from_united_states(layout)
+    ):
         evidence_by_code["USD"].add("country")
     currency = select_candidate(evidence_by_code, WEIGHTS)
     return currency if currency and currency.is_confident else None

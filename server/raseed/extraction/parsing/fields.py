@@ -17,6 +17,7 @@ from raseed.extraction.parsing.invoice_no import find_invoice_no
 from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.merging import merge_amount, merge_date, merge_value
 from raseed.extraction.parsing.output import InvoiceFields, build_result
+from raseed.extraction.parsing.region import is_from_united_states
 from raseed.extraction.parsing.scoring import FieldValue
 from raseed.extraction.parsing.tax import find_tax
 from raseed.extraction.parsing.total import find_total
@@ -45,7 +46,8 @@ def parse_fields(
     currency = merge_value(stated.currency, find_currency(layout, stated.vendor_tax_no))
     amounts = PrintedAmounts(layout, get_exponent(currency))
     total, tax = _find_total_and_tax(Arithmetic(amounts), stated, is_text_exact)
-    printed_date = find_invoice_date(layout, stated.possible_dates)
+    is_american = (currency is None or currency.value == "USD") and is_from_united_states(layout)
+    printed_date = find_invoice_date(layout, stated.possible_dates, is_american)
     if einvoice is None and not is_invoice(layout, amounts, total, printed_date):
         raise NoInvoiceError("the text lacks the title, totals and date of an invoice")
 

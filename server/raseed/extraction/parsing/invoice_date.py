@@ -7,7 +7,6 @@ from datetime import date
 from raseed.extraction.parsing.dates import DateMatch, find_dates
 from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.numbers import TIME_PATTERN
-from raseed.extraction.parsing.region import is_from_united_states
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.vocabulary import find_list_name
 
@@ -26,10 +25,14 @@ WEIGHTS = {
 LABEL_LISTS = ("invoice_date", "other_date", "date")
 
 
-def find_invoice_date(layout: Layout, stated_dates: Collection[date]) -> FieldValue[date] | None:
+def find_invoice_date(
+    layout: Layout, stated_dates: Collection[date], is_from_united_states: bool
+) -> FieldValue[date] | None:
     """`stated_dates`, from a QR code or XML, count as evidence for the same printed date."""
     matches = [(cell, match) for cell in layout.cells for match in find_dates(cell.text)]
-    is_month_first = _is_month_first(layout, [match for _, match in matches], stated_dates)
+    is_month_first = _is_month_first(
+        [match for _, match in matches], stated_dates, is_from_united_states
+    )
     evidence_by_date: dict[date, set[str]] = defaultdict(set)
     for cell, match in matches:
         labels = layout.find_labels(cell, match.text_before)
@@ -58,7 +61,7 @@ def _is_beside_time(layout: Layout, cell: Cell) -> bool:
 
 
 def _is_month_first(
-    layout: Layout, matches: list[DateMatch], stated_dates: Collection[date]
+    matches: list[DateMatch], stated_dates: Collection[date], is_from_united_states: bool
 ) -> bool:
     """Day first, unless another date, the QR code or the country shows otherwise."""
     ambiguous_matches = [match for match in matches if match.day_first != match.month_first]
@@ -66,4 +69,4 @@ def _is_month_first(
         return False
     if stated_dates:
         return any(match.month_first in stated_dates for match in ambiguous_matches)
-    return any(match.proves_month_first for match in matches) or is_from_united_states(layout)
+    return any(match.proves_month_first for match in matches) or is_from_united_states

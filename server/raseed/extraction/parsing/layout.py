@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from dataclasses import dataclass
 from itertools import takewhile
+from statistics import median
 
 from raseed.extraction.lines import TextLine
 from raseed.extraction.parsing.numbers import PERCENTAGE_PATTERN
@@ -16,6 +17,7 @@ MAX_OFFSET_LABEL_DISTANCE = 1.1
 MAX_ROW_DISTANCE = 4
 MAX_LABEL_DIGIT_COUNT = 2
 MAX_LABELS_PER_SIDE = 3
+MIN_LARGE_TEXT_RATIO = 1.25
 MIN_RELIABLE_CONFIDENCE = 0.85
 
 
@@ -48,6 +50,10 @@ class Layout:
         self.text = "\n".join(" ".join(cell.text for cell in row) for row in self.rows)
         self.row_keys = [" ".join(cell.key for cell in row if cell.key) for row in self.rows]
         self.key = "\n".join(self.row_keys)
+        self.line_height = median([cell.line.height for cell in self.cells] or [0])
+
+    def is_large(self, cell: Cell) -> bool:
+        return cell.line.height >= MIN_LARGE_TEXT_RATIO * self.line_height
 
     def find_row_labels(self, cell: Cell) -> list[str]:
         """Return the labels before `cell`, or else those after it, which may be another value's."""

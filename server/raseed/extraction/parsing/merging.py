@@ -5,7 +5,7 @@ well supported to be a misreading contradicts it; the employee then enters the v
 """
 
 from datetime import date
-from decimal import Decimal
+from decimal import ROUND_HALF_UP, Decimal
 
 from rapidfuzz.distance import Hamming
 
@@ -31,11 +31,15 @@ def merge_value(
 def merge_amount(
     stated: Decimal | None, printed: FieldValue[Decimal] | None, is_text_exact: bool
 ) -> FieldValue[Decimal] | None:
-    if stated is None or printed is None or printed.value == stated or not printed.is_confident:
+    if stated is None or printed is None or printed.value == stated:
         return merge_value(stated, printed)
-    if printed.value.quantize(stated) == stated:  # The QR code has fewer decimals.
+    if _is_shortened(stated, printed):
         return _confirm_value(printed.value)
-    if "label" in printed.evidence and (is_text_exact or printed.is_verified):
+    if (
+        printed.is_confident
+        and "label" in printed.evidence
+        and (is_text_exact or printed.is_verified)
+    ):
         return _mark_mismatch(printed)
     return merge_value(stated, printed)
 
@@ -52,6 +56,12 @@ def merge_date(
     if {"label", "reliable_text", "gregorian"} <= set(printed.evidence) and not is_misread:
         return _mark_mismatch(printed)
     return merge_value(stated, printed)
+
+
+def _is_shortened(stated: Decimal, printed: FieldValue[Decimal]) -> bool:
+    """Whether the QR code states the printed amount with fewer decimals."""
+    is_supported = printed.is_confident or "known_rate" in printed.evidence
+    return is_supported and printed.value.quantize(stated, ROUND_HALF_UP) == stated
 
 
 def _confirm_value(value: Value) -> FieldValue[Value]:

@@ -1,8 +1,8 @@
 """Finds the text that could be a business name."""
 
 import re
-from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import chain
 
 from raseed.extraction.parsing.dates import find_dates
 from raseed.extraction.parsing.document_type import DOCUMENT_TITLES
@@ -27,9 +27,11 @@ NON_NAME_PATTERN = re.compile(
 CONTINUATION_PATTERN = re.compile(r"&|لل|[^(]*\)")
 CLOSED_PARENTHESES_PATTERN = re.compile(r"\([^)]*\)")
 PARENTHESES_PATTERN = re.compile(r"\([^)]*")
-DECORATION_CHARACTERS = " *=~_-—<>|:;,!\"'•·"
+DECORATION_CHARACTERS = " *=~_-—<>|:;,!@\"'•·"
+LABEL_ENDINGS = (":", "#")
 MIN_LETTER_COUNT = 3
 MAX_WORD_COUNT = 10
+SEARCHED_ROW_COUNT = 30
 MAX_LINE_GAP = 1.0
 
 
@@ -42,17 +44,26 @@ class Name:
     def key(self) -> str:
         return build_key(self.text)
 
+    @property
+    def row_index(self) -> int:
+        return self.cells[0].row_index
 
-def find_names(layout: Layout, cells: Iterable[Cell]) -> list[Name]:
-    """Return the possible names in `cells`. The lines of a wrapped name are joined."""
+
+def find_names(layout: Layout) -> list[Name]:
+    """Return the possible names near the start and the end. A wrapped name is joined."""
+    rows = layout.rows[:SEARCHED_ROW_COUNT] + layout.rows[SEARCHED_ROW_COUNT:][-SEARCHED_ROW_COUNT:]
     name_by_last_cell: dict[Cell, Name] = {}
-    for cell in cells:
+    for cell in chain.from_iterable(rows):
         text = _extract_name_text(cell.text)
-        if not _is_possible_name(text) or find_dates(cell.text):
+        if (
+            cell.text.endswith(LABEL_ENDINGS)
+            or not _is_possible_name(text)
+            or find_dates(cell.text)
+        ):
             continue
         name = Name(text, (cell,))
         above = layout.find_cell_above(cell)
-        if above in name_by_last_cell and _is_continuation(name_by_last_cell[above], name):
+        if above in name_by_last_cell and _is_continuation(layout, name_by_last_cell[above], name):
             start = name_by_last_cell.pop(above)
             name = Name(f"{start.text} {text}", (*start.cells, cell))
         name_by_last_cell[cell] = name
@@ -91,10 +102,13 @@ def _is_possible_name(text: str) -> bool:
     return not is_other_text or (LEGAL_FORMS.ends(key) and "@" not in text)
 
 
-def _is_continuation(start: Name, name: Name) -> bool:
+def _is_continuation(layout: Layout, start: Name, name: Name) -> bool:
     upper, lower = start.cells[-1].line, name.cells[0].line
     if not has_same_style(upper, lower) or lower.top - upper.bottom > MAX_LINE_GAP * lower.height:
         return False
     if start.text.endswith("&") or CONTINUATION_PATTERN.match(name.text):
+        return True
+    cells = (*start.cells, *name.cells)
+    if all(layout.is_large(cell) and " " not in cell.text for cell in cells):  # A stacked logo.
         return True
     return is_generic_name(name) and (LEGAL_FORMS.ends(name.key) or not LEGAL_FORMS.ends(start.key))

@@ -14,6 +14,7 @@ WEIGHTS = {
     "sum": 2.0,
     "net_amount_printed": 1.0,
     "known_rate": 2.2,
+    "rate_of_subtotal": 1.0,
     "contradicts_subtotal": -1.0,
     "other_label": -4.0,
     "integer": -2.0,
@@ -45,14 +46,16 @@ def _collect_evidence(arithmetic: Arithmetic, total: Decimal, tax: Decimal) -> s
     is_labelled = tax in arithmetic.labelled_taxes
     subtotals = arithmetic.get_last_values(*SUBTOTAL_ROLES)
     is_sum = arithmetic.is_labelled_sum(total, tax) or total - tax in subtotals
+    is_net_amount_printed = arithmetic.is_net_amount_printed(total, tax)
     evidence = collect_evidence(
         label=is_labelled,
         total_tax_label=Role.TOTAL_TAX in roles,
         sum_of_taxes=tax in arithmetic.tax_sums,
         sum=is_sum,
-        net_amount_printed=arithmetic.is_net_amount_printed(total, tax),
+        net_amount_printed=is_net_amount_printed,
         known_rate=arithmetic.is_tax_at_known_rate(total, tax),
-        contradicts_subtotal=bool(subtotals - {total}) and not is_sum,
+        rate_of_subtotal=arithmetic.is_tax_on_subtotal(tax) and not arithmetic.tax_sums,
+        contradicts_subtotal=bool(subtotals - {total}) and not (is_sum or is_net_amount_printed),
         other_label=not is_labelled and not roles.isdisjoint({Role.SURCHARGE, Role.DISCOUNT}),
         zero=tax == 0 and any(arithmetic.labelled_taxes),
     )

@@ -7,6 +7,8 @@ ARABIC_NUMBER_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷�
 LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "ـ'’")
 WORD_PATTERN = re.compile(r"[^\W\d_]+|#")
 MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z]{3})1(?![0-9.,%])")
+LOWERCASE_WORD_PATTERN = re.compile(r"\b[a-z]{2,}\b")
+MIN_SENTENCE_WORD_COUNT = 6
 ARABIC_LETTER_PATTERN = re.compile("[ء-ي]")
 
 
@@ -41,6 +43,10 @@ def count_digits(text: str) -> int:
 
 def has_arabic_letters(text: str) -> bool:
     return ARABIC_LETTER_PATTERN.search(text) is not None
+
+
+def is_sentence(text: str) -> bool:
+    return len(LOWERCASE_WORD_PATTERN.findall(text)) >= MIN_SENTENCE_WORD_COUNT
 
 
 def _restore_letter(match: re.Match[str]) -> str:

@@ -15,6 +15,7 @@ WEIGHTS = {
     "einvoice": 4.0,
     "label": 2.5,
     "grand_total_label": 1.0,
+    "amount_label": 1.3,
     "last_total": 0.7,
     "paid": 1.8,
     "repeated": 0.8,
@@ -22,12 +23,14 @@ WEIGHTS = {
     "cash_minus_change": 3.2,
     "sum": 2.8,
     "adjusted": 1.5,
+    "small": -1.8,
     "superseded": -4.5,
     "not_printed": -1.2,
     "integer_among_decimals": -2.5,
     "unreliable_text": -1.0,
 }
 CASH_ROUNDING_UNIT = Decimal("0.05")
+MIN_SHARE_OF_LARGEST_AMOUNT = Decimal("0.3")
 MAX_UNLABELLED_CANDIDATE_COUNT = 30
 
 
@@ -66,10 +69,12 @@ class _TotalCandidates:
         return collect_evidence(
             label=not roles.isdisjoint(TOTAL_ROLES),
             grand_total_label=Role.GRAND_TOTAL in roles,
+            amount_label=Role.AMOUNT in roles and not self.totals,
             last_total=bool(self.totals) and self.totals[-1].value == value,
             paid=not roles.isdisjoint(PAYMENT_ROLES) and not self.has_change,
             repeated=len({item.cell.row_index for item in occurrences}) > 1,
             largest=value == self.max_charge,
+            small=value < self.max_charge * MIN_SHARE_OF_LARGEST_AMOUNT,
             cash_minus_change=value in self.arithmetic.net_payments,
             sum=value == self.max_taxed_value or self._is_sum_with_labelled_tax(value),
             adjusted=any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases),

@@ -14,8 +14,10 @@ from raseed.extraction.parsing.text import split_words
 ARABIC_ARTICLE_PATTERN = re.compile("^(?:[وب]?ال|لل)(?=...)")
 # A shorter phrase must be a whole word; a longer one also matches where OCR dropped the spaces.
 MIN_SUBSTRING_LENGTH = 6
-MIN_CORRECTABLE_WORD_LENGTH = 5
-SPELLING_VOCABULARIES = ("amounts", "identifiers", "document")
+# A word one letter away from a known word becomes that word. Short words have too many neighbors.
+MIN_CORRECTABLE_WORD_LENGTH = 4
+MIN_KNOWN_WORD_LENGTH_BY_VOCABULARY = {"amounts": 5, "identifiers": 6, "document": 6, "vendors": 8}
+MIN_KNOWN_ARABIC_WORD_LENGTH = 5
 CACHE_SIZE = 8192
 
 
@@ -81,19 +83,19 @@ def _build_phrase_pattern(phrase: str) -> str:
 
 @cache
 def _load_known_words() -> list[str]:
-    phrases = (
-        phrase
-        for name in SPELLING_VOCABULARIES
-        for phrase_list in load_vocabulary(name).values()
-        for phrase in phrase_list
+    words = (
+        stem
+        for name, min_length in MIN_KNOWN_WORD_LENGTH_BY_VOCABULARY.items()
+        for phrases in load_vocabulary(name).values()
+        for stem in _split_stems(" ".join(phrases))
+        if len(stem) >= (min_length if stem.isascii() else MIN_KNOWN_ARABIC_WORD_LENGTH)
     )
-    stems = dict.fromkeys(stem for phrase in phrases for stem in _split_stems(phrase))
-    return [stem for stem in stems if len(stem) >= MIN_CORRECTABLE_WORD_LENGTH]
+    return list(dict.fromkeys(words))
 
 
 @lru_cache(maxsize=CACHE_SIZE)
 def _correct_spelling(word: str) -> str:
-    if len(word) < MIN_CORRECTABLE_WORD_LENGTH - 1:
+    if len(word) < MIN_CORRECTABLE_WORD_LENGTH:
         return word
     match = process.extractOne(
         word, _load_known_words(), scorer=Levenshtein.distance, score_cutoff=1
