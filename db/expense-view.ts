@@ -23,7 +23,7 @@ export type DocumentView = {
   mimeType: string;
   /** Null until the server has the document. */
   pages: number | null;
-  /** The relative path of the photo, if it is on this phone. */
+  /** The relative path of the photo or of the first PDF page, if it is on this phone. */
   thumbnailPath: string | null;
 };
 
@@ -125,8 +125,7 @@ function getDocumentView({ id, document, record }: ExpenseState): DocumentView {
     fileName: document?.fileName ?? null,
     mimeType: source.mimeType,
     pages: source.pages,
-    thumbnailPath:
-      source.mimeType === "application/pdf" ? null : (document?.path ?? null),
+    thumbnailPath: document?.thumbnailPath ?? null,
   };
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, or } from "drizzle-orm";
+import { eq, inArray } from "drizzle-orm";
 
 import { readAdvanceContexts } from "./advances";
 import { splitIntoBatches, upsertRows } from "./batches";
@@ -6,13 +6,11 @@ import type { Executor } from "./database";
 import { getExpenseSummary } from "./expense-summary";
 import { getExpenseView, type ExpenseView } from "./expense-view";
 import {
-  advances,
   documents,
   expenses,
   expenseSummaries,
   outboxItems,
   type ExpenseState,
-  type LocalDocument,
 } from "./schema";
 
 export async function readExpenseStates(
@@ -110,6 +108,8 @@ export async function readExpenseViews(
   executor: Executor,
   expenseIds: string[],
 ): Promise<ExpenseView[]> {
+  if (expenseIds.length === 0) return [];
+
   const statesById = await readExpenseStates(executor, expenseIds);
   const states = expenseIds
     .flatMap((id) => statesById.get(id) ?? [])
@@ -129,35 +129,4 @@ export async function findExpense(
 ): Promise<ExpenseView | null> {
   const [view] = await readExpenseViews(executor, [expenseId]);
   return view ?? null;
-}
-
-/** Returns the documents of deleted expenses, and those of settled advances that the server has. */
-export async function listReleasableDocuments(
-  executor: Executor,
-): Promise<LocalDocument[]> {
-  const rows = await executor
-    .select({ document: documents })
-    .from(documents)
-    // SQLite keeps the order of a cross join, so it scans documents, the smallest table.
-    .crossJoin(expenses)
-    .leftJoin(advances, eq(advances.id, expenses.advanceId))
-    .where(
-      and(
-        eq(expenses.id, documents.expenseId),
-        or(
-          eq(expenses.isDeleted, true),
-          and(eq(advances.status, "settled"), isNotNull(expenses.record)),
-        ),
-      ),
-    );
-  return rows.map((row) => row.document);
-}
-
-export async function deleteDocumentRows(
-  executor: Executor,
-  documentIds: string[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(documentIds)) {
-    await executor.delete(documents).where(inArray(documents.id, batch));
-  }
 }

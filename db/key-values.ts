@@ -13,14 +13,13 @@ export type Settings = {
 
 export type StoredSession = { employee: Employee; expiresAt: string };
 
+/** The highest `updatedAt` that each list has returned. */
+export type PullCursors = { expenseCursor?: string; advanceCursor?: string };
+
 type StoredValues = {
   settings: Partial<Settings>;
   session: StoredSession;
-  lastPull: {
-    completedAt: number;
-    expenseCursor?: string;
-    advanceCursor?: string;
-  };
+  lastPull: PullCursors & { completedAt: number };
 };
 
 export async function readStoredValues(

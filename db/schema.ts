@@ -73,8 +73,10 @@ export const expenses = sqliteTable("expenses", {
 export const documents = sqliteTable("documents", {
   id: text("id").primaryKey(),
   expenseId: text("expense_id").notNull().unique(),
-  /** Null for a PDF from another phone, of which only page images are downloaded. */
+  /** The captured file. Null if another phone captured the document. */
   path: text("path"),
+  /** The photo, or the image of the first PDF page once it is downloaded. */
+  thumbnailPath: text("thumbnail_path"),
   fileName: text("file_name"),
   mimeType: text("mime_type").notNull(),
   /** The server's page count; null until it has acknowledged the upload. */

@@ -47,6 +47,7 @@ export async function storeCapture(
       path,
       mimeType,
       fileName: file.name,
+      thumbnailPath: file.kind === "photo" ? path : null,
       pages: null,
     },
     items: [],

@@ -1,11 +1,11 @@
-import { ApiError } from "@/api/errors";
-import type { ExpenseView } from "@/db/expense-view";
+import { ApiError, ignoreApiError } from "@/api/errors";
 import {
   deleteDocumentRows,
+  listExpensesWithoutThumbnail,
   listReleasableDocuments,
-  readExpenseState,
-  writeExpenseStates,
-} from "@/db/expenses";
+} from "@/db/documents";
+import type { ExpenseView } from "@/db/expense-view";
+import { readExpenseState, writeExpenseStates } from "@/db/expenses";
 
 import type { SessionContext, SyncContext } from "./context";
 
@@ -45,24 +45,26 @@ async function downloadPageImage(
   const bytes = new Uint8Array(await api.downloadImage(id, pageNumber));
 
   // The file is written inside the transaction, so it cannot follow the wipe of a sign-out.
-  const isNewDocument = await database.write(async (executor) => {
+  const isNewThumbnail = await database.write(async (executor) => {
     const state = await readExpenseState(executor, expense.id);
     if (signal.aborted || !state) throw new ApiError("unauthorized");
 
     await files.writeBytes(path, bytes);
-    if (state.document) return false;
+    if (state.document?.thumbnailPath) return false;
     const document = {
       id,
       expenseId: expense.id,
       mimeType,
       pages,
       fileName: null,
-      path: pageNumber ? null : path,
+      path: null,
+      ...state.document,
+      thumbnailPath: path,
     };
     await writeExpenseStates(executor, [{ ...state, document }]);
     return true;
   });
-  if (isNewDocument) callbacks.onDataChange();
+  if (isNewThumbnail) callbacks.onDataChange();
 }
 
 /** Returns a URI for each page of the document, and first downloads the missing ones. */
@@ -89,6 +91,32 @@ export async function loadPageUris(
     uris.push(files.getUri(image.path));
   }
   return uris;
+}
+
+/**
+ * Returns the function that downloads the pages of newly extracted PDFs. A phone
+ * cannot render a PDF, so without them it would have no preview offline.
+ */
+export function createPagePrefetcher(context: SessionContext): () => void {
+  const startedExpenseIds = new Set<string>();
+
+  async function prefetchPages(): Promise<void> {
+    for (const expense of await context.database.read(
+      listExpensesWithoutThumbnail,
+    )) {
+      if (!expense.isExtractionFinished || startedExpenseIds.has(expense.id))
+        continue;
+      startedExpenseIds.add(expense.id);
+      try {
+        await loadPageUris(context, () => context, expense);
+      } catch (error) {
+        startedExpenseIds.delete(expense.id);
+        ignoreApiError(error);
+      }
+    }
+  }
+
+  return () => void prefetchPages().catch(context.callbacks.onError);
 }
 
 /** Deletes the files of deleted expenses, and those of settled advances that the server has. */

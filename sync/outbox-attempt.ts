@@ -12,6 +12,7 @@ import { sendItemRequest, type ItemResult } from "./outbox-requests";
 export type OutboxContext = SessionContext & {
   /** Resolves to whether the pull succeeded. */
   pull: () => Promise<boolean>;
+  prefetchPages: () => void;
 };
 
 /** Returns the state of the item's expense, or null if the item was replaced or removed. */
@@ -91,4 +92,5 @@ export async function attemptItem(
     if (!(error instanceof ApiError)) throw error;
     await storeFailure(context, item, error);
   }
+  if (item.kind === "extract") context.prefetchPages();
 }

@@ -4,7 +4,14 @@ import type { OutboxItem, OutboxKind } from "@/db/schema";
 import { attemptItem, type OutboxContext } from "./outbox-attempt";
 import { MAX_RETRY_DELAY_MS } from "./outbox-failure";
 
-const MAX_REQUESTS_PER_KIND = 3;
+// The advance in one submit's response would already include a parallel submit that is still queued.
+const MAX_REQUESTS_IN_FLIGHT: Record<OutboxKind, number> = {
+  upload: 3,
+  extract: 3,
+  save: 3,
+  submit: 1,
+  delete: 3,
+};
 const LOCAL_ERROR_DELAY_MS = 30_000;
 // Typed values go before the extraction of the same expense, which can take minutes.
 const KIND_ORDER: OutboxKind[] = [
@@ -41,11 +48,8 @@ function getRemainingDelayMs(item: OutboxItem, now: number): number {
 }
 
 /** Returns the function that starts the due items and sets the timer for the next one. */
-export function createOutboxRunner(
-  context: OutboxContext,
-  isOnline: () => boolean,
-): () => void {
-  const { database, clock, signal, callbacks } = context;
+export function createOutboxRunner(context: OutboxContext): () => void {
+  const { database, clock, network, signal, callbacks } = context;
   const attemptsByExpenseId = new Map<string, Attempt>();
   let cancelTimer: (() => void) | undefined;
 
@@ -55,7 +59,7 @@ export function createOutboxRunner(
     ).length;
     return (
       !attemptsByExpenseId.has(expenseId) &&
-      sameKindCount < MAX_REQUESTS_PER_KIND
+      sameKindCount < MAX_REQUESTS_IN_FLIGHT[kind]
     );
   }
 
@@ -76,13 +80,13 @@ export function createOutboxRunner(
     );
   }
 
-  function dispatchItems(items: OutboxItem[]): void {
+  function dispatchItems(items: OutboxItem[], isOnline: boolean): void {
     for (const attempt of attemptsByExpenseId.values()) {
       if (!items.some(({ id }) => id === attempt.item.id))
         attempt.controller.abort();
     }
     cancelTimer?.();
-    if (signal.aborted || !isOnline()) return;
+    if (signal.aborted || !isOnline) return;
 
     let nextDelayMs = Infinity;
     for (const item of getSendableItems(items)) {
@@ -94,12 +98,16 @@ export function createOutboxRunner(
       cancelTimer = clock.startTimer(runOutbox, nextDelayMs);
   }
 
-  function runOutbox(): void {
-    if (signal.aborted) return;
+  async function dispatchOutbox(): Promise<void> {
+    const isOnline = await network.isOnline();
     // Dispatching inside the read keeps a write from outdating the items first.
-    database
-      .read(async (executor) => dispatchItems(await listOutboxItems(executor)))
-      .catch(callbacks.onError);
+    await database.read(async (executor) =>
+      dispatchItems(await listOutboxItems(executor), isOnline),
+    );
+  }
+
+  function runOutbox(): void {
+    if (!signal.aborted) dispatchOutbox().catch(callbacks.onError);
   }
 
   signal.addEventListener("abort", () => {

@@ -1,14 +1,24 @@
 import { EXPENSE_PAGE_SIZE } from "@/api/employee-api";
-import type { Expense } from "@/api/generated/types.gen";
+import type { Advance, Expense } from "@/api/generated/types.gen";
 import { storeAdvances } from "@/db/advances";
 import type { Executor } from "@/db/database";
 import { readExpenseStates, writeExpenseStates } from "@/db/expenses";
-import { readStoredValues, writeStoredValue } from "@/db/key-values";
+import {
+  readStoredValues,
+  writeStoredValue,
+  type PullCursors,
+} from "@/db/key-values";
 import type { ExpenseState } from "@/db/schema";
 
 import type { Notice, SessionContext } from "./context";
 import { releaseFiles } from "./documents";
 import { hasDroppedChanges, mergeRecord, restoreExpense } from "./merge-record";
+
+type Changes = {
+  expenses: Expense[];
+  advances: Advance[];
+  cursors: PullCursors;
+};
 
 /** Returns the expenses changed after `cursor`, oldest change first. */
 async function fetchExpenses(
@@ -22,6 +32,38 @@ async function fetchExpenses(
     records.push(...page);
   } while (page.length >= EXPENSE_PAGE_SIZE);
   return records;
+}
+
+/**
+ * Fetches expenses, then advances, and alternates until a list has nothing new.
+ * An advance ahead of its expenses would count a submit that is still queued twice.
+ */
+async function fetchChanges(
+  context: SessionContext,
+  cursors: PullCursors = {},
+): Promise<Changes> {
+  const expenses = await fetchExpenses(context, cursors.expenseCursor);
+  const advances: Advance[] = [];
+  const getCursors = (): PullCursors => ({
+    expenseCursor: expenses.at(-1)?.updatedAt ?? cursors.expenseCursor,
+    advanceCursor: advances.at(-1)?.updatedAt ?? cursors.advanceCursor,
+  });
+
+  while (true) {
+    const newAdvances = await context.api.listAdvances(
+      getCursors().advanceCursor,
+    );
+    if (newAdvances.length === 0) break;
+    advances.push(...newAdvances);
+
+    const newExpenses = await fetchExpenses(
+      context,
+      getCursors().expenseCursor,
+    );
+    if (newExpenses.length === 0) break;
+    expenses.push(...newExpenses);
+  }
+  return { expenses, advances, cursors: getCursors() };
 }
 
 async function storeExpenses(
@@ -50,11 +92,9 @@ async function storeExpenses(
 
 /** Fetches what changed on the server, and stores it in one transaction. */
 export async function pullChanges(context: SessionContext): Promise<void> {
-  const { api, database, clock, signal, callbacks, createUuid } = context;
+  const { database, clock, signal, callbacks, createUuid } = context;
   const { lastPull } = await database.read(readStoredValues);
-  // In this order, each advance includes the amounts of every fetched expense.
-  const expenses = await fetchExpenses(context, lastPull?.expenseCursor);
-  const advances = await api.listAdvances(lastPull?.advanceCursor);
+  const { expenses, advances, cursors } = await fetchChanges(context, lastPull);
   const completedAt = clock.now();
 
   const result = await database.write(async (executor) => {
@@ -66,11 +106,7 @@ export async function pullChanges(context: SessionContext): Promise<void> {
       expenses,
       createUuid,
     );
-    await writeStoredValue(executor, "lastPull", {
-      completedAt,
-      expenseCursor: expenses.at(-1)?.updatedAt ?? lastPull?.expenseCursor,
-      advanceCursor: advances.at(-1)?.updatedAt ?? lastPull?.advanceCursor,
-    });
+    await writeStoredValue(executor, "lastPull", { completedAt, ...cursors });
     return { hasChanges: changedAdvanceCount + changedCount > 0, notices };
   });
   if (!result) return;

@@ -1,6 +1,7 @@
 import { createEmployeeApi } from "@/api/employee-api";
 
 import type { SessionContext, SyncContext } from "./context";
+import { createPagePrefetcher } from "./documents";
 import { openEventSocket } from "./event-socket";
 import { createOutboxRunner } from "./outbox-runner";
 import { createPullScheduler } from "./pull-scheduler";
@@ -33,14 +34,15 @@ export function startSessionSync(
   };
   const api = createEmployeeApi(syncContext, { token, signal, onUnauthorized });
   const context = { ...syncContext, api, signal };
+  const prefetchPages = createPagePrefetcher(context);
   const pull = createPullScheduler(context, {
     canRetry: () => isOnline === true && isInForeground,
-    onPulled: () => runOutbox(),
+    onPulled() {
+      runOutbox();
+      prefetchPages();
+    },
   });
-  const runOutbox = createOutboxRunner(
-    { ...context, pull },
-    () => isOnline === true,
-  );
+  const runOutbox = createOutboxRunner({ ...context, pull, prefetchPages });
 
   function applyConnectivity(): void {
     closeSocket?.();

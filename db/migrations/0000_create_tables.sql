@@ -13,6 +13,7 @@ CREATE TABLE `documents` (
 	`id` text PRIMARY KEY NOT NULL,
 	`expense_id` text NOT NULL,
 	`path` text,
+	`thumbnail_path` text,
 	`file_name` text,
 	`mime_type` text NOT NULL,
 	`pages` integer

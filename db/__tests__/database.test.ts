@@ -1,0 +1,47 @@
+import { createFakeSqlConnection } from "@/dev/fakes/sql-connection";
+
+import { openDatabase, type Database } from "../database";
+import { readStoredValues, writeStoredValue } from "../key-values";
+
+let database: Database;
+
+beforeEach(async () => {
+  database = await openDatabase(await createFakeSqlConnection());
+});
+
+/** Calls `runConcurrently` while a transaction that will fail has an uncommitted row. */
+async function runDuringFailingWrite<Result>(
+  runConcurrently: () => Promise<Result>,
+) {
+  let result!: Promise<Result>;
+  const failingWrite = database.write(async (executor) => {
+    await writeStoredValue(executor, "lastPull", { completedAt: 1 });
+    result = runConcurrently();
+    await new Promise(setImmediate);
+    throw new Error("Transaction failed");
+  });
+  await expect(failingWrite).rejects.toThrow("Transaction failed");
+  return result;
+}
+
+test("a failed transaction is rolled back", async () => {
+  await runDuringFailingWrite(async () => {});
+  expect(await database.read(readStoredValues)).toEqual({});
+});
+
+test("a write survives the rollback of a concurrent transaction", async () => {
+  await runDuringFailingWrite(() =>
+    database.write((executor) =>
+      writeStoredValue(executor, "settings", { language: "ar" }),
+    ),
+  );
+  expect(await database.read(readStoredValues)).toEqual({
+    settings: { language: "ar" },
+  });
+});
+
+test("a read does not see the uncommitted rows of a concurrent transaction", async () => {
+  expect(
+    await runDuringFailingWrite(() => database.read(readStoredValues)),
+  ).toEqual({});
+});
