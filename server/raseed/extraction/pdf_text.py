@@ -7,7 +7,6 @@ positions are trusted.
 import math
 import re
 import unicodedata
-from collections.abc import Sequence
 from ctypes import c_double
 from dataclasses import dataclass
 from itertools import pairwise
@@ -29,9 +28,6 @@ MAX_BASELINE_OFFSET = 0.3
 MIN_WORD_GAP = 0.15
 MIN_CELL_GAP = 0.8
 
-MIN_USABLE_CHARACTER_COUNT = 40
-MAX_UNMAPPED_CHARACTER_SHARE = 0.1
-
 
 @dataclass(slots=True)
 class _Glyph:
@@ -41,6 +37,7 @@ class _Glyph:
     top: float
     right: float
     bottom: float
+    follows_space: bool = False
 
     @property
     def height(self) -> float:
@@ -50,27 +47,6 @@ class _Glyph:
 def read_text_lines(page: pdfium.PdfPage, page_index: int) -> list[TextLine]:
     rows = _group_rows(_read_glyphs(page))
     return [_join_glyphs(cell, page_index) for row in rows for cell in _split_cells(row)]
-
-
-def is_usable_text_layer(lines: Sequence[TextLine]) -> bool:
-    """Return False for a scan with a watermark and for fonts without a Unicode mapping."""
-    text = "".join(line.text for line in lines)
-    unmapped_count = sum(map(_is_unmapped_character, text))
-    return (
-        len(text) >= MIN_USABLE_CHARACTER_COUNT
-        and any(map(str.isdigit, text))
-        and unmapped_count <= MAX_UNMAPPED_CHARACTER_SHARE * len(text)
-    )
-
-
-def _is_unmapped_character(character: str) -> bool:
-    """Glyph indexes read as control, extended Latin, private-use or replacement characters."""
-    return (
-        character < " "
-        or "\u007f" <= character <= "\u03ff"
-        or "\ue000" <= character <= "\uf8ff"
-        or character == "\ufffd"
-    )
 
 
 def _read_glyphs(page: pdfium.PdfPage) -> list[_Glyph]:

@@ -16,7 +16,8 @@ from raseed.extraction.lines import TextLine
 from raseed.extraction.ocr.page import recognize_page
 from raseed.extraction.parsing.fields import parse_fields
 from raseed.extraction.pdf import iterate_pages, open_pdf, read_attachments, render_grayscale_page
-from raseed.extraction.pdf_text import is_usable_text_layer, read_text_lines
+from raseed.extraction.pdf_scans import needs_ocr
+from raseed.extraction.pdf_text import read_text_lines
 from raseed.extraction.qr_codes import read_qr_payloads
 from raseed.extraction.result import ExtractionResult
 
@@ -58,11 +59,14 @@ def read_document(content: bytes) -> DocumentContent:
 
 def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
     einvoice = _get_first_einvoice(map(parse_ubl, read_attachments(document)))
+    if einvoice and _has_all_fields(einvoice):
+        return DocumentContent([], einvoice, "text")
+
     lines: list[TextLine] = []
     line_source: Literal["text", "ocr"] = "text"
     for page_index, page in enumerate(iterate_pages(document)):
         page_lines = read_text_lines(page, page_index)
-        if not is_usable_text_layer(page_lines):
+        if needs_ocr(page, page_lines, follows_text_page=bool(lines) and line_source == "text"):
             image = render_grayscale_page(page, SCANNED_PAGE_PIXEL_COUNT)
             einvoice = einvoice or _read_qr_einvoice(image)
             page_lines = recognize_page(image, page_index)
@@ -71,6 +75,17 @@ def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
             einvoice = _read_qr_einvoice(render_grayscale_page(page, TEXT_PAGE_PIXEL_COUNT))
         lines += page_lines
     return DocumentContent(lines, einvoice, line_source)
+
+
+def _has_all_fields(einvoice: EInvoice) -> bool:
+    return None not in (
+        einvoice.vendor_name,
+        einvoice.vendor_tax_no,
+        einvoice.invoice_no,
+        einvoice.invoice_date,
+        einvoice.tax,
+        einvoice.total,
+    )
 
 
 def _read_qr_einvoice(image: MatLike) -> EInvoice | None:
