@@ -1,0 +1,9 @@
+import { resetDevelopmentData } from "../seed/reset-development-data";
+import { checkPrerequisites } from "../stack/prerequisites";
+import { runCommand } from "../stack/run-command";
+
+runCommand(async () => {
+  await checkPrerequisites();
+  await resetDevelopmentData();
+  console.log("The seed data is restored. The app asks for a new sign-in.");
+});

@@ -1,0 +1,31 @@
+import { chromium, type Browser, type LaunchOptions } from "@playwright/test";
+import which from "which";
+
+import { SetupError } from "./setup-error";
+
+const EXECUTABLE_NAMES = [
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "/Applications/Chromium.app/Contents/MacOS/Chromium",
+  "/Applications/Google Chrome.app/Contents/MacOS/Google Chrome",
+];
+
+export function findChromium(): string {
+  const { CHROMIUM_PATH } = process.env;
+  for (const name of CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES) {
+    const executablePath = which.sync(name, { nothrow: true });
+    if (executablePath) return executablePath;
+  }
+  throw new SetupError(
+    "Chromium was not found: install it, or set CHROMIUM_PATH to its executable.",
+  );
+}
+
+export function getChromiumLaunchOptions(): LaunchOptions {
+  return { executablePath: findChromium(), args: ["--disable-quic"] };
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch(getChromiumLaunchOptions());
+}

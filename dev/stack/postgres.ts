@@ -1,0 +1,45 @@
+import { runExecutable } from "./processes";
+import { SetupError } from "./setup-error";
+
+const SERVER_URL = process.env.DATABASE_URL ?? "postgresql:///postgres";
+
+async function runSql(statement: string): Promise<string> {
+  const options = ["--no-psqlrc", "--no-password", "--tuples-only"];
+  try {
+    const { stdout } = await runExecutable("psql", [
+      ...options,
+      `--command=${statement}`,
+      SERVER_URL,
+    ]);
+    return stdout.trim();
+  } catch (error) {
+    const [reason] = (error as { stderr: string }).stderr.split("\n");
+    throw new SetupError(
+      `PostgreSQL is not usable (${reason || "psql was not found"}): install and start it, and set DATABASE_URL=postgresql://USER:PASSWORD@localhost/postgres to a role with CREATEDB.`,
+    );
+  }
+}
+
+/** The address of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
+export function getDatabaseUrl(databaseName: string): string {
+  const url = new URL(SERVER_URL);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+export async function hasDatabase(databaseName: string): Promise<boolean> {
+  const rowCount = await runSql(
+    `SELECT count(*) FROM pg_database WHERE datname = '${databaseName}'`,
+  );
+  return rowCount === "1";
+}
+
+export async function createDatabase(databaseName: string): Promise<void> {
+  await runSql(
+    `CREATE DATABASE ${databaseName} ENCODING 'UTF8' TEMPLATE template0`,
+  );
+}
+
+export async function dropDatabase(databaseName: string): Promise<void> {
+  await runSql(`DROP DATABASE IF EXISTS ${databaseName} WITH (FORCE)`);
+}
