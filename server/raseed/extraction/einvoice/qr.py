@@ -4,6 +4,7 @@ import base64
 import re
 from collections.abc import Iterator
 from datetime import date, timedelta
+from decimal import ROUND_HALF_UP, Decimal
 
 from raseed.extraction.einvoice.model import EInvoice
 from raseed.extraction.parsing.dates import find_dates
@@ -17,6 +18,7 @@ TOTAL_TAG = 4
 TAX_TAG = 5
 REQUIRED_TAGS = frozenset({VENDOR_NAME_TAG, VENDOR_TAX_NO_TAG, TIMESTAMP_TAG, TOTAL_TAG, TAX_TAG})
 BER_LENGTH_SIZE_BY_PREFIX = {0x81: 1, 0x82: 2}
+HALALA = Decimal("0.01")
 LATE_UTC_TIME_PATTERN = re.compile(r"[T ]2[1-3]:[0-9:.]+(?:Z|\+00:?00)$")
 
 
@@ -39,9 +41,15 @@ def parse_qr_payload(payload: str) -> EInvoice | None:
         vendor_tax_no=values[VENDOR_TAX_NO_TAG] or None,
         invoice_date=invoice_date,
         alternative_date=alternative_date,
-        total=parse_amount(values[TOTAL_TAG]),
-        tax=parse_amount(values[TAX_TAG]),
+        total=_parse_riyals(values[TOTAL_TAG]),
+        tax=_parse_riyals(values[TAX_TAG]),
     )
+
+
+def _parse_riyals(text: str) -> Decimal | None:
+    """Round floating-point noise such as 45.99999999, and keep the precision of 46.5."""
+    amount = parse_amount(text)
+    return amount.quantize(HALALA, ROUND_HALF_UP) if amount and amount % HALALA else amount
 
 
 def _parse_timestamp(text: str) -> tuple[date | None, date | None]:

@@ -3,13 +3,12 @@
 from decimal import Decimal
 from itertools import product
 
-from raseed.extraction.parsing.amounts import (
-    MAX_TAX_RATE,
+from raseed.extraction.parsing.amounts import PrintedAmounts
+from raseed.extraction.parsing.roles import (
     PAYMENT_ROLES,
     SUBTOTAL_ROLES,
     TAX_ROLES,
     TOTAL_ROLES,
-    PrintedAmounts,
     Role,
 )
 
@@ -26,8 +25,7 @@ MAX_VALUES_PER_ROLE = 8
 class Arithmetic:
     def __init__(self, amounts: PrintedAmounts) -> None:
         self.amounts = amounts
-        self.tax_rates = {rate for rate in amounts.percentages if 0 < rate <= MAX_TAX_RATE}
-        self.tax_rates.add(SAUDI_TAX_RATE)
+        self.tax_rates = amounts.tax_rates | {SAUDI_TAX_RATE}
         self.labelled_taxes = self.get_last_values(*TAX_ROLES)
         self.tax_sums = self._sum_adjacent_rows(Role.TAX)
         self.bases = self.get_last_values(*SUBTOTAL_ROLES) | self.get_last_values(*TOTAL_ROLES)

@@ -16,7 +16,7 @@ OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")
 DEFAULT_EXPONENT = 2
 EXPONENT_BY_CODE: dict[str, int] = {
     currency.code: currency.exponent for currency in Currency if currency.exponent is not None
-}
+} | {"IDR": 0}  # Receipts have no cents of a rupiah, so "50.000" is fifty thousand.
 CODE_BY_SYMBOL = {
     fold_text(symbol): code
     for code, symbols in load_vocabulary("currencies").items()

@@ -35,10 +35,13 @@ SEPARATOR = " ?(?P<separator>[-/.]) ?"
 SAME_SEPARATOR = " ?(?P=separator) ?"
 GAP = "(?:st|nd|rd|th|er)?(?: de | of |[-/., ،]{0,3})"
 START = "(?<![0-9])(?<![0-9][-/.])"
+NO_FOURTH_NUMBER = "(?!(?P=separator)[0-9]{2}(?!:))"
 # OCR often drops the space between a date and its time.
 END = "(?:(?![0-9]|[:/][0-9])|(?=[0-2]?[0-9]:[0-5][0-9]))"
 
-AMBIGUOUS_PATTERN = re.compile(f"{START}{DAY}{SEPARATOR}{NUMERIC_MONTH}{SAME_SEPARATOR}{YEAR}{END}")
+AMBIGUOUS_PATTERN = re.compile(
+    f"{START}{DAY}{SEPARATOR}{NUMERIC_MONTH}{SAME_SEPARATOR}{YEAR}{NO_FOURTH_NUMBER}{END}"
+)
 DATE_PATTERNS = (
     re.compile(f"{START}{LONG_YEAR}{SEPARATOR}{NUMERIC_MONTH}{SAME_SEPARATOR}{DAY}{END}"),
     AMBIGUOUS_PATTERN,
@@ -47,6 +50,7 @@ DATE_PATTERNS = (
     re.compile(f"{START}{DAY}{GAP}{NAMED_MONTH}{GAP}{YEAR}{END}"),
     re.compile(f"(?<![a-z]){NAMED_MONTH}{GAP}{DAY}{GAP}{YEAR}(?<![^0-9]20[0-9]{{2}}){END}"),
 )
+APOSTROPHE_PATTERN = re.compile("['’](?=[0-9])")
 TIME_BEFORE_YEAR_PATTERN = re.compile(r" [0-9]{2}:[0-9]{2}:[0-9]{2}(?= 20[0-9]{2}$)")
 RANGE_SEPARATOR_PATTERN = re.compile(r" ?(?:[-~]|to|until|till|bis|au|الي) ?")
 YEAR_DIGITS_PATTERN = re.compile("[0-9]{2}")
@@ -69,7 +73,7 @@ def find_dates(text: str) -> list[DateMatch]:
     """Return the valid dates in `text` in order, converted to the Gregorian calendar."""
     if not YEAR_DIGITS_PATTERN.search(text):
         return []
-    text = TIME_BEFORE_YEAR_PATTERN.sub("", fold_text(text))
+    text = TIME_BEFORE_YEAR_PATTERN.sub("", fold_text(APOSTROPHE_PATTERN.sub(" ", text)))
     matches = [match for pattern in DATE_PATTERNS for match in pattern.finditer(text)]
     dates: list[DateMatch] = []
     previous_end = 0

@@ -3,14 +3,9 @@
 from datetime import date
 from decimal import Decimal
 
-from raseed.extraction.parsing.amounts import (
-    PAYMENT_ROLES,
-    SUBTOTAL_ROLES,
-    TAX_ROLES,
-    TOTAL_ROLES,
-    PrintedAmounts,
-)
+from raseed.extraction.parsing.amounts import PrintedAmounts
 from raseed.extraction.parsing.layout import Layout
+from raseed.extraction.parsing.roles import PAYMENT_ROLES, SUBTOTAL_ROLES, TAX_ROLES, TOTAL_ROLES
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, sum_weights
 from raseed.extraction.parsing.text import has_arabic_letters
 from raseed.extraction.parsing.vocabulary import PhraseSet, load_phrases

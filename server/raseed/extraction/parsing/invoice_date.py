@@ -20,6 +20,7 @@ WEIGHTS = {
     "first": 1.0,
     "repeated": 1.0,
     "gregorian": 0.5,
+    "conflicting_hijri": -2.0,
     "part_of_code": -3.0,
 }
 LABEL_LISTS = ("invoice_date", "other_date", "date")
@@ -33,8 +34,9 @@ def find_invoice_date(
     is_month_first = _is_month_first(
         [match for _, match in matches], stated_dates, is_from_united_states
     )
+    has_gregorian_date = any(not match.is_hijri for _, match in matches)
     evidence_by_date: dict[date, set[str]] = defaultdict(set)
-    for cell, match in matches:
+    for cell, match in sorted(matches, key=lambda item: item[1].is_hijri):
         labels = layout.find_labels(cell, match.text_before)
         label = find_list_name(labels, "identifiers", LABEL_LISTS)
         if label == "other_date" or match.is_in_range:
@@ -50,6 +52,9 @@ def find_invoice_date(
             first=not evidence_by_date,
             repeated=value in evidence_by_date,
             gregorian=not match.is_hijri,
+            conflicting_hijri=match.is_hijri
+            and has_gregorian_date
+            and value not in evidence_by_date,
             part_of_code=label is None and match.text_before[-1:].isalpha(),
         )
         evidence_by_date[value] |= evidence

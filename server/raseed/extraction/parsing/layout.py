@@ -15,6 +15,7 @@ from raseed.extraction.parsing.vocabulary import build_key
 MAX_COLUMN_GAP = 2.5
 MAX_OFFSET_LABEL_DISTANCE = 1.1
 MAX_ROW_DISTANCE = 4
+MAX_TABLE_ROW_COUNT = 40
 MAX_LABEL_DIGIT_COUNT = 2
 MAX_LABELS_PER_SIDE = 3
 MIN_LARGE_TEXT_RATIO = 1.25
@@ -81,6 +82,17 @@ class Layout:
     def find_heading(self, cell: Cell) -> str:
         above = self.find_cell_above(cell)
         return above.key if above and not above.has_value else ""
+
+    def find_column_heading(self, cell: Cell) -> str:
+        """Return the key of the nearest cell without a value above `cell`, at any distance."""
+        start = max(cell.row_index - MAX_TABLE_ROW_COUNT, 0)
+        keys = (
+            other.key
+            for row in reversed(self.rows[start : cell.row_index])
+            for other in row
+            if not other.has_value and measure_horizontal_overlap(cell.line, other.line) > 0
+        )
+        return next(filter(None, keys), "")
 
     def find_labels(self, cell: Cell, inline_label: str) -> list[str]:
         """Return the keys of `inline_label`, the labels beside `cell` and the heading above it."""

@@ -10,12 +10,18 @@ from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.parties import PARTY_QUALIFIERS, Party, parse_party_label
 from raseed.extraction.parsing.rows import has_same_style
 from raseed.extraction.parsing.text import count_digits, count_letters, has_arabic_letters
-from raseed.extraction.parsing.vocabulary import build_key, load_phrases, load_vocabulary
+from raseed.extraction.parsing.vocabulary import PhraseSet, build_key, load_phrases, load_vocabulary
 
 LEGAL_FORMS = load_phrases("vendors", "legal_form")
 GENERIC_WORDS = load_phrases("vendors", "legal_form", "business_type", "conjunction")
 NOT_NAMES = load_phrases("vendors", "not_a_name")
-FIELD_LABELS = load_phrases("vendors", "field_label")
+FIELD_LABELS = PhraseSet(
+    chain(
+        load_vocabulary("vendors")["field_label"],
+        *load_vocabulary("identifiers").values(),
+        *load_vocabulary("amounts").values(),
+    )
+)
 PREFIX_PATTERN = re.compile(
     rf"^\W*(?:{'|'.join(load_vocabulary('vendors')['name_prefix'])})\b\W*", re.IGNORECASE
 )

@@ -2,8 +2,9 @@
 
 from decimal import Decimal
 
-from raseed.extraction.parsing.amounts import SUBTOTAL_ROLES, Role, is_plausible_tax
+from raseed.extraction.parsing.amounts import is_plausible_tax
 from raseed.extraction.parsing.arithmetic import Arithmetic
+from raseed.extraction.parsing.roles import SUBTOTAL_ROLES, Role
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 
 WEIGHTS = {
@@ -28,9 +29,8 @@ def find_tax(
 ) -> FieldValue[Decimal] | None:
     """`stated_tax`, from a QR code or XML, counts as evidence for the same printed value."""
     values = arithmetic.labelled_taxes | arithmetic.tax_sums
-    values |= {
-        tax for tax in arithmetic.amounts.values if arithmetic.is_tax_at_known_rate(total, tax)
-    }
+    other_values = arithmetic.amounts.values | {total - base for base in arithmetic.bases}
+    values |= {tax for tax in other_values if arithmetic.is_tax_at_known_rate(total, tax)}
     evidence_by_value = {
         tax: _collect_evidence(arithmetic, total, tax)
         | collect_evidence(einvoice=tax == stated_tax)

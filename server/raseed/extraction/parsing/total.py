@@ -2,14 +2,15 @@
 
 from decimal import Decimal
 
-from raseed.extraction.parsing.amounts import (
-    PAYMENT_ROLES,
-    TOTAL_ROLES,
-    Role,
-    is_plausible_tax,
-)
+from raseed.extraction.parsing.amounts import is_plausible_tax
 from raseed.extraction.parsing.arithmetic import ZERO, Arithmetic
-from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
+from raseed.extraction.parsing.roles import PAYMENT_ROLES, TOTAL_ROLES, Role
+from raseed.extraction.parsing.scoring import (
+    ARITHMETIC_EVIDENCE,
+    FieldValue,
+    collect_evidence,
+    select_candidate,
+)
 
 WEIGHTS = {
     "einvoice": 4.0,
@@ -23,12 +24,16 @@ WEIGHTS = {
     "cash_minus_change": 3.2,
     "sum": 2.8,
     "adjusted": 1.5,
+    "unverified": -1.5,
+    "balance": -2.0,
     "small": -1.8,
     "superseded": -4.5,
     "not_printed": -1.2,
     "integer_among_decimals": -2.5,
     "unreliable_text": -1.0,
 }
+VERIFYING_EVIDENCE = ARITHMETIC_EVIDENCE | {"adjusted", "paid", "einvoice"}
+NON_CHARGE_ROLES = (*PAYMENT_ROLES, Role.CHANGE, Role.AMOUNT_DUE)
 CASH_ROUNDING_UNIT = Decimal("0.05")
 MIN_SHARE_OF_LARGEST_AMOUNT = Decimal("0.3")
 MAX_UNLABELLED_CANDIDATE_COUNT = 30
@@ -41,6 +46,11 @@ def find_total(arithmetic: Arithmetic, stated_total: Decimal | None) -> FieldVal
         value: candidates.collect_evidence(value) | collect_evidence(einvoice=value == stated_total)
         for value in sorted(candidates.values, reverse=True)
     }
+    if any(
+        item & ARITHMETIC_EVIDENCE and "small" not in item for item in evidence_by_value.values()
+    ):
+        for evidence in evidence_by_value.values():
+            evidence |= collect_evidence(unverified=evidence.isdisjoint(VERIFYING_EVIDENCE))
     return select_candidate(evidence_by_value, WEIGHTS)
 
 
@@ -51,13 +61,14 @@ class _TotalCandidates:
         self.totals = [item for item in self.amounts if item.role in TOTAL_ROLES and item.value]
         self.taxes = (arithmetic.labelled_taxes | arithmetic.tax_sums) - {ZERO}
         self.has_change = any(arithmetic.get_last_values(Role.CHANGE))
-        charges = (item for item in self.amounts if item.role not in (*PAYMENT_ROLES, Role.CHANGE))
-        self.max_charge = max((item.value for item in charges if item.has_decimals), default=ZERO)
+        charges = (item for item in self.amounts if item.role not in NON_CHARGE_ROLES)
+        self.max_charge = max((item.value for item in charges if item.is_price), default=ZERO)
         self.max_taxed_value = self._find_max_taxed_value()
         self.values = {
             *arithmetic.bases,
             *arithmetic.get_last_values(*PAYMENT_ROLES),
             *arithmetic.net_payments,
+            *self._compute_expected_totals(),
             self.max_taxed_value,
             self.max_charge,
         } - {ZERO}
@@ -66,6 +77,8 @@ class _TotalCandidates:
         occurrences = [item for item in self.amounts if item.value == value]
         roles = {item.role for item in occurrences}
         is_integer = bool(occurrences) and not any(item.has_decimals for item in occurrences)
+        is_sum = value == self.max_taxed_value or self._is_sum_with_labelled_tax(value)
+        is_adjusted = any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases)
         return collect_evidence(
             label=not roles.isdisjoint(TOTAL_ROLES),
             grand_total_label=Role.GRAND_TOTAL in roles,
@@ -76,8 +89,9 @@ class _TotalCandidates:
             largest=value == self.max_charge,
             small=value < self.max_charge * MIN_SHARE_OF_LARGEST_AMOUNT,
             cash_minus_change=value in self.arithmetic.net_payments,
-            sum=value == self.max_taxed_value or self._is_sum_with_labelled_tax(value),
-            adjusted=any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases),
+            sum=is_sum,
+            adjusted=is_adjusted,
+            balance=self._is_only_due(value) and not is_sum and not is_adjusted,
             superseded=any(
                 self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
             ),
@@ -87,12 +101,27 @@ class _TotalCandidates:
             and not any(item.cell.is_reliable for item in occurrences),
         )
 
+    def _is_only_due(self, value: Decimal) -> bool:
+        """An amount due that differs from the total includes a deposit or an earlier balance."""
+        totals = {item.value for item in self.totals if item.role is not Role.AMOUNT_DUE}
+        return bool(totals) and value in self.arithmetic.get_last_values(Role.AMOUNT_DUE) - totals
+
     def _find_max_taxed_value(self) -> Decimal:
         """Line items have a tax breakdown too; the largest amount with one is the total."""
         values = sorted(self.arithmetic.amounts.values, reverse=True)
         candidates = values[:MAX_UNLABELLED_CANDIDATE_COUNT]
         value = next(filter(self.arithmetic.has_tax_breakdown, candidates), ZERO)
         return value if value in self.arithmetic.bases or value >= self.max_charge else ZERO
+
+    def _compute_expected_totals(self) -> set[Decimal]:
+        """Return subtotal + tax as a rival, if no printed total accounts for the tax."""
+        if any(
+            self._is_sum_with_labelled_tax(total) or total == self.max_taxed_value
+            for total in self.arithmetic.bases
+        ):
+            return set()
+        subtotals = self.arithmetic.bases - {item.value for item in self.totals}
+        return {subtotal + max(self.taxes) for subtotal in subtotals if self.taxes}
 
     def _is_sum_with_labelled_tax(self, total: Decimal) -> bool:
         return any(
@@ -105,7 +134,8 @@ class _TotalCandidates:
     def _leads_to(self, base: Decimal, total: Decimal, taxes: set[Decimal]) -> bool:
         """Whether `total` is `base` after tax, adjustments or rounding, and is printed below it."""
         is_rounded = 0 < abs(total - base) < CASH_ROUNDING_UNIT and total % CASH_ROUNDING_UNIT == 0
-        if not is_rounded and not any(self.arithmetic.is_sum(base, tax, total) for tax in taxes):
+        is_sum = any(self.arithmetic.is_sum(base, tax, total) for tax in taxes)
+        if not (is_rounded or is_sum or self.arithmetic.is_tax_at_known_rate(total, total - base)):
             return False
         base_row_indexes = [item.cell.row_index for item in self.amounts if item.value == base]
         return bool(base_row_indexes) and any(

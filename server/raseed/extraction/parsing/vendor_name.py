@@ -45,6 +45,7 @@ WEIGHTS = {
     "buyer": -7.0,
     "address": -4.0,
     "below_address": -1.5,
+    "before_number": -1.2,
     "generic": -5.0,
     "lowercase": -1.5,
     "unreliable_text": -2.0,
@@ -90,6 +91,7 @@ def _collect_text_evidence(layout: Layout, name: Name) -> set[str]:
         introduced=PREFIX_PATTERN.match(cell.text) is not None,
         buyer=find_block_party(layout, cell) is Party.BUYER,
         address=is_address(name.text),
+        before_number=_is_before_number(layout, name),
         generic=is_generic_name(name),
         lowercase=sum(word.islower() for word in words) > len(words) / 2,
         unreliable_text=not all(item.is_reliable for item in name.cells),
@@ -140,6 +142,13 @@ def _add_repetition_evidence(layout: Layout, evidence_by_name: dict[Name, set[st
                 ),
                 repeated=document_words.count(f" {name.key} ") > 1,
             )
+
+
+def _is_before_number(layout: Layout, name: Name) -> bool:
+    """Such text is usually the label of that number."""
+    row = layout.rows[name.row_index]
+    next_cells = row[row.index(name.cells[0]) + 1 :][:1]
+    return any(cell.has_value and not cell.key for cell in next_cells)
 
 
 def _get_distinctive_part(name: Name) -> str:

@@ -23,8 +23,11 @@ WEIGHTS = {
     "unreliable_text": -1.5,
 }
 LABEL_LISTS = ("invoice_no", "tax_no", "other_no")
+COUNTRY_PREFIXES = (
+    "AE|ATU|BE|CHE|CZ|DE|DK|EL|ES[A-Z]?|EU|FI|FR|GB|HR|HU|IE|IT|LU|NL|OM|PL|PT|RO|SE|SK"
+)
 TAX_NO_PATTERN = re.compile(
-    r"(?:\b(?!NO|ID)[A-Z]{2} ?|\b(?:ATU|CHE-?))?"  # country prefix
+    rf"(?:\b(?:{COUNTRY_PREFIXES})[ -]?)?"
     r"(?:[0-9]{2,4}(?:[ ./-][0-9]{2,7})+|[0-9][0-9A-Z]+)\b"
 )
 MISREAD_SAUDI_PATTERN = re.compile(r"3[0-9]{12,16}|[0-9]{7,13}0003")

@@ -1,0 +1,22 @@
+import pytest
+
+from tests.extraction.parsing.documents import HEADER_ROWS, parse_rows
+
+
+@pytest.mark.parametrize(
+    ("rows", "expected_currency"),
+    [
+        (["Total | 46.00 ر.س"], "SAR"),
+        (["VAT No 301234567800003", "Total | 46.00"], "SAR"),
+        (["VAT No 301234567800003", "VAT | USD 6.00", "Total | USD 46.00"], "USD"),
+        (["Total | AED46.00"], "AED"),
+        (["Total | BHD 4.600"], "BHD"),
+        (["Kenanga Sdn. Bhd.", "Total | 46.00"], "MYR"),
+        (["Total | 46,00 €"], "EUR"),
+        (["Total | $46.00"], "USD"),
+        (["HST | $5.29", "Total | $46.00"], "CAD"),
+        (["Total | 46.00"], None),
+    ],
+)
+def test_reads_currency(rows, expected_currency):
+    assert parse_rows(HEADER_ROWS + rows).currency == expected_currency

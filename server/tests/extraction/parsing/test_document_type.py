@@ -1,0 +1,39 @@
+import pytest
+
+from raseed.extraction.result import NoInvoiceError
+from tests.extraction.parsing.documents import HEADER_ROWS, TOTAL_ROWS, parse_rows
+
+OTHER_DOCUMENTS = {
+    "no text": [],
+    "menu": ["Marigold Grill", "Lentil soup | 12.00", "Mixed grill | 48.00"],
+    "letter": ["4 March 2026", "We will pay the fee of 250.00 when the work is complete."],
+    "quotation": ["Juniper Tools Ltd", "Quotation", "Date: 04/03/2026", *TOTAL_ROWS],
+    "Arabic quotation": ["مؤسسة الغدير", "عرض سعر", *TOTAL_ROWS],
+    "bank statement": ["04/03/2026", "Opening balance | 900.00", "Card payment | 46.00"],
+    "business card": ["Dana Reyes", "Juniper Tools Ltd", "VAT No 301234567800003"],
+}
+
+
+@pytest.mark.parametrize("rows", OTHER_DOCUMENTS.values(), ids=OTHER_DOCUMENTS)
+def test_other_document_raises_no_invoice(rows):
+    with pytest.raises(NoInvoiceError):
+        parse_rows(rows)
+
+
+def test_invoice_that_cites_a_purchase_order_is_an_invoice():
+    assert parse_rows(["Tax Invoice", "Purchase Order | 7731", *TOTAL_ROWS]).total == "46.00"
+
+
+@pytest.mark.parametrize("title", ["Credit Note", "إشعار دائن", "Tax Credit Note إشعار دائن"])
+def test_credit_note_title_adds_a_warning(title):
+    assert parse_rows([title, *TOTAL_ROWS]).warnings == ["credit_note"]
+
+
+def test_negative_total_is_a_credit_note_with_positive_amounts():
+    result = parse_rows([*HEADER_ROWS, "Subtotal | -40.00", "VAT | -6.00", "Total | -46.00"])
+
+    assert (result.total, result.warnings) == ("46.00", ["credit_note"])
+
+
+def test_returns_policy_is_not_a_credit_note():
+    assert parse_rows([*TOTAL_ROWS, "Returns are refunded by credit note"]).warnings == []

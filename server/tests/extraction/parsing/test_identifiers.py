@@ -1,0 +1,50 @@
+import pytest
+
+from tests.extraction.parsing.documents import TOTAL_ROWS, read_prefilled_value
+
+VENDOR_TAX_NO = "301234567800003"
+COMPANY_TAX_NO = "319876543200003"
+
+INVOICE_NO_CASES = {
+    "inline": (["Invoice No: 2026/0417"], "2026/0417"),
+    "without a space": (["Invoice No.417"], "417"),
+    "beside its label": (["Order No | 5521", "Invoice # | AB-0417"], "AB-0417"),
+    "below its heading": (["Invoice No | Date", "0417 | 04/03/2026"], "0417"),
+    "after the title": (["Invoice 000417"], "000417"),
+    "below the title": (["INVOICE", "# 417"], "417"),
+    "by its prefix": (["INV-2026-17"], "INV-2026-17"),
+    "Arabic": (["88 | رقم الطلب", "٤١٧٠ | رقم الفاتورة"], "4170"),
+    "phone number": (["Tel No: 0112345678"], None),
+}
+TAX_NO_CASES = {
+    "Saudi without a label": ([VENDOR_TAX_NO], VENDOR_TAX_NO),
+    "Arabic-Indic digits": (["الرقم الضريبي: ٣٠١٢٣٤٥٦٧٨٠٠٠٠٣"], VENDOR_TAX_NO),
+    "buyer label": ([f"Customer VAT: {COMPANY_TAX_NO}", f"VAT: {VENDOR_TAX_NO}"], VENDOR_TAX_NO),
+    "buyer block": (["Bill To", "Orchid Works", f"VAT No: {COMPANY_TAX_NO}"], None),
+    "missing digit": (["VAT No: 30123456780003"], None),
+    "after a registration": (["CR 1010203040 TRN 100200300400506"], "100200300400506"),
+    "grouped with a prefix": (["VAT Reg No: GB 111 2223 33"], "GB111222333"),
+    "Indian": (["GSTIN: 29ABCDE1234F1Z5"], "29ABCDE1234F1Z5"),
+    "large tax amount": (["VAT | 125000.50"], None),
+}
+
+
+@pytest.mark.parametrize(("rows", "expected"), INVOICE_NO_CASES.values(), ids=INVOICE_NO_CASES)
+def test_reads_invoice_no(rows, expected):
+    assert read_prefilled_value(rows + TOTAL_ROWS, "invoiceNo") == expected
+
+
+@pytest.mark.parametrize(("rows", "expected"), TAX_NO_CASES.values(), ids=TAX_NO_CASES)
+def test_reads_vendor_tax_no(rows, expected):
+    assert read_prefilled_value(rows + TOTAL_ROWS, "vendorTaxNo") == expected
+
+
+@pytest.mark.parametrize("printed_number", [COMPANY_TAX_NO, "319876548200003"])
+def test_company_tax_no_is_skipped_even_when_misread(printed_number):
+    rows = [f"VAT No: {printed_number}", f"VAT No: {VENDOR_TAX_NO}", *TOTAL_ROWS]
+
+    tax_no = read_prefilled_value(
+        rows, "vendorTaxNo", confidence=0.97, company_tax_no=COMPANY_TAX_NO
+    )
+
+    assert tax_no == VENDOR_TAX_NO

@@ -1,0 +1,91 @@
+from dataclasses import replace
+from datetime import date
+from decimal import Decimal
+
+import pytest
+
+from raseed.extraction.einvoice.model import EInvoice
+from tests.extraction.parsing.documents import TOTAL_ROWS, parse_rows, read_prefilled_value
+
+EINVOICE = EInvoice(
+    source="qr",
+    vendor_name="محطة الغدير",
+    vendor_tax_no="301234567800003",
+    invoice_date=date(2026, 3, 4),
+    tax=Decimal("6.00"),
+    total=Decimal("46.00"),
+)
+OTHER_TOTAL_ROWS = ["Subtotal | 80.00", "VAT | 12.00", "Total | 92.00"]
+
+
+def test_qr_code_alone_gives_every_core_field():
+    result = parse_rows([], EINVOICE)
+
+    assert (result.vendor_name, result.invoice_date) == ("محطة الغدير", date(2026, 3, 4))
+    assert (result.subtotal, result.tax, result.total) == ("40.00", "6.00", "46.00")
+    assert (result.currency, result.source) == ("SAR", "qr")
+    assert result.confidence > 0.9
+
+
+def test_agreement_with_the_print_raises_confidence():
+    confirmed = parse_rows(TOTAL_ROWS, EINVOICE).field_confidence["total"]
+
+    assert confirmed > parse_rows([], EINVOICE).field_confidence["total"]
+
+
+@pytest.mark.parametrize("rows", [OTHER_TOTAL_ROWS, ["Invoice date: 2026-02-17"]])
+def test_contradicting_print_adds_a_warning(rows):
+    assert parse_rows(rows, EINVOICE).warnings == ["qr_mismatch"]
+
+
+def test_contradicted_total_is_not_prefilled():
+    assert read_prefilled_value(OTHER_TOTAL_ROWS, "total", einvoice=EINVOICE) is None
+
+
+def test_xml_wins_over_the_print():
+    result = parse_rows(OTHER_TOTAL_ROWS, replace(EINVOICE, source="xml"), source="text")
+
+    assert (result.total, result.warnings) == ("46.00", [])
+
+
+def test_misread_digits_are_not_a_mismatch():
+    result = parse_rows(["Date: 2026-08-04", "Total | 48.00"], EINVOICE)
+
+    assert (result.invoice_date, result.total, result.warnings) == (date(2026, 3, 4), "46.00", [])
+
+
+def test_print_restores_decimals_that_the_qr_code_rounded():
+    einvoice = replace(EINVOICE, tax=Decimal("6.1"), total=Decimal("46.7"))
+
+    result = parse_rows(["Subtotal | 40.60", "VAT | 6.09", "Total | 46.69"], einvoice)
+
+    assert (result.tax, result.total, result.warnings) == ("6.09", "46.69", [])
+
+
+def test_print_selects_the_alternative_date():
+    einvoice = replace(EINVOICE, alternative_date=date(2026, 3, 5))
+
+    assert parse_rows(["Date: 05/03/2026"], einvoice).invoice_date == date(2026, 3, 5)
+
+
+def test_qr_code_settles_the_order_of_day_and_month():
+    result = parse_rows(["Date: 03/04/2026"], EINVOICE)
+
+    assert (result.invoice_date, result.warnings) == (date(2026, 3, 4), [])
+
+
+@pytest.mark.parametrize("stated_name", ["????", "Orchid Works Co."])
+def test_placeholder_or_buyer_in_the_qr_code_gives_way_to_the_print(stated_name):
+    einvoice = replace(EINVOICE, vendor_name=stated_name)
+
+    result = parse_rows(["Juniper Tools Ltd"], einvoice, company_name="Orchid Works")
+
+    assert result.vendor_name == "Juniper Tools Ltd"
+
+
+def test_company_tax_no_in_the_qr_code_is_discarded():
+    assert parse_rows([], EINVOICE, company_tax_no=EINVOICE.vendor_tax_no).vendor_tax_no is None
+
+
+def test_tax_above_the_total_is_discarded():
+    assert parse_rows([], replace(EINVOICE, tax=Decimal(50))).tax is None
