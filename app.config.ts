@@ -99,7 +99,8 @@ const config: ExpoConfig = {
         dark: { backgroundColor: "#000000" },
       },
     ],
-    "./device/expo/with-ios-backup-exclusion",
+    "./device/config-plugins/with-android-recents-privacy",
+    "./device/config-plugins/with-ios-backup-exclusion",
   ],
 };
 

@@ -26,6 +26,10 @@ export async function createBrowserServices(): Promise<Services> {
     );
   }
 
+  // Read once: an emulated locale reverts while the page unloads, which would
+  // undo a direction change and reload the page forever.
+  const deviceLanguages = getDeviceLanguages();
+
   return {
     ...createConnectivity(apiUrl),
     appState,
@@ -40,7 +44,7 @@ export async function createBrowserServices(): Promise<Services> {
     DatePicker,
     dialogs,
     files: await createBrowserFiles(),
-    getDeviceLanguages,
+    getDeviceLanguages: () => deviceLanguages,
     haptics: createFakeHaptics(),
     layoutDirection: createBrowserLayoutDirection(),
     pickers,
