@@ -6,7 +6,7 @@ from typing import Any
 from zoneinfo import ZoneInfo
 
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import Row, Subquery, func, select
+from sqlalchemy import DateTime, Row, Subquery, func, select, type_coerce
 from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -22,18 +22,18 @@ FETCH_ROW_COUNT = 1000
 
 # By label key, in column order.
 COLUMN_WIDTHS = {
-    "invoice_date": 22,
-    "approved_on": 15,
-    "invoice_no": 20,
+    "invoice_date": 24,
+    "approved_on": 16,
+    "invoice_no": 17,
     "vendor_tax_no": 20,
-    "vendor": 32,
-    "currency": 11,
+    "vendor": 28,
+    "currency": 10,
     "subtotal": 16,
     "tax": 14,
     "total": 16,
     "category": 11,
-    "reference": 20,
-    "employee": 24,
+    "reference": 19,
+    "employee": 20,
 }
 
 
@@ -60,6 +60,11 @@ async def build_input_tax_report(
 
 
 def _select_invoices(start_date: date, end_date: date, time_zone: ZoneInfo) -> Subquery:
+    start_time = datetime.combine(start_date, time.min, time_zone)
+    # fold=1 includes the repeated hour of a day that ends with a clock change.
+    end_time = datetime.combine(end_date, time.max.replace(fold=1), time_zone)
+    # SQLModel's column type converts parameters to UTC, which overflows in the years 1 and 9999.
+    decided_at = type_coerce(col(Submission.decided_at), DateTime(timezone=True))
     return (
         select(
             Submission,
@@ -72,11 +77,7 @@ def _select_invoices(start_date: date, end_date: date, time_zone: ZoneInfo) -> S
         .join(Employee, col(Employee.id) == Submission.employee_id)
         .where(
             col(Submission.status) == ExpenseStatus.APPROVED,
-            col(Submission.decided_at).between(
-                datetime.combine(start_date, time.min, time_zone),
-                # fold=1 includes the repeated hour of a day that ends with a clock change.
-                datetime.combine(end_date, time.max.replace(fold=1), time_zone),
-            ),
+            decided_at.between(start_time, end_time),
         )
         .subquery()
     )

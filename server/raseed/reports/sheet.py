@@ -1,6 +1,7 @@
 """A one-sheet XLSX report, written from top to bottom."""
 
 import io
+import math
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -15,6 +16,9 @@ A4_PAPER_INDEX = 9
 BORDER_COLOR = "#C8CDD3"
 DATE_FORMAT = "yyyy-mm-dd"
 TEXT_FORMAT = "@"
+LINE_HEIGHT = 14
+MAX_ROW_HEIGHT = 409
+PADDING_WIDTH = 2
 
 
 @dataclass(frozen=True, slots=True)
@@ -41,10 +45,17 @@ STYLE_PROPERTIES: dict[Style, dict[str, object]] = {
     Style.HEADING: {"bold": True, "font_size": 12},
     Style.LABEL: {"bold": True},
     Style.PLAIN: {},
-    Style.HEADER: {"bold": True, "bg_color": "#E6EAEE", "text_wrap": True, "border": 1},
-    Style.BODY: {"text_wrap": True, "border": 1},
-    Style.TOTAL: {"bold": True, "bg_color": "#F3F5F7", "top": 1, "bottom": 1},
+    Style.HEADER: {
+        "bold": True,
+        "bg_color": "#E6EAEE",
+        "text_wrap": True,
+        "border": 1,
+        "align": "center",
+    },
+    Style.BODY: {"text_wrap": True, "border": 1, "indent": 1},
+    Style.TOTAL: {"bold": True, "bg_color": "#F3F5F7", "top": 1, "bottom": 1, "indent": 1},
 }
+FIXED_ROW_HEIGHTS = {Style.TITLE: 30, Style.HEADING: 22, Style.PLAIN: 17, Style.TOTAL: 17}
 
 
 class ReportSheet:
@@ -56,7 +67,7 @@ class ReportSheet:
         self._worksheet = self._workbook.add_worksheet(name)
         self._is_right_to_left = is_right_to_left
         self._formats: dict[tuple[Style, str], Format] = {}
-        self._column_count = len(column_widths)
+        self._column_widths = column_widths
         self._row_index = 0
         self._detail_header_row_index = 0
 
@@ -72,6 +83,7 @@ class ReportSheet:
         self._worksheet.set_footer("&C&P / &N")
 
     def write_row(self, values: Sequence[CellValue], style: Style) -> None:
+        self._worksheet.set_row(self._row_index, self._estimate_row_height(values, style))
         for column_index, value in enumerate(values):
             self._write_cell(column_index, value, style)
         self._row_index += 1
@@ -96,13 +108,25 @@ class ReportSheet:
         for row in rows:
             self.write_row(row, Style.BODY)
         self._worksheet.autofilter(
-            self._detail_header_row_index, 0, self._row_index - 1, self._column_count - 1
+            self._detail_header_row_index, 0, self._row_index - 1, len(self._column_widths) - 1
         )
 
     def close(self) -> bytes:
         """Finish the workbook, delete its temporary files and return its content."""
         self._workbook.close()
         return self._output.getvalue()
+
+    def _estimate_row_height(self, values: Sequence[CellValue], style: Style) -> int:
+        """Return a height in points. Not every viewer fits a row to its wrapped text."""
+        if style in FIXED_ROW_HEIGHTS:
+            return FIXED_ROW_HEIGHTS[style]
+        line_count = max(
+            math.ceil(len(value) / (width - PADDING_WIDTH)) + value.count("\n")
+            if isinstance(value, str)
+            else 1
+            for value, width in zip(values, self._column_widths, strict=False)
+        )
+        return min(line_count * LINE_HEIGHT + 3, MAX_ROW_HEIGHT)
 
     def _write_cell(self, column_index: int, value: CellValue, style: Style) -> None:
         position = (self._row_index, column_index)
@@ -127,7 +151,7 @@ class ReportSheet:
                     "border_color": BORDER_COLOR,
                     "num_format": number_format,
                     "align": "right" if is_amount or self._is_right_to_left else "left",
-                    "valign": "top",
+                    "valign": "vcenter",
                     **STYLE_PROPERTIES[style],
                 }
             )

@@ -15,15 +15,15 @@ from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
 # By label key, in column order.
 COLUMN_WIDTHS = {
     "invoice_date": 20,
-    "invoice_no": 20,
+    "invoice_no": 17,
     "vendor_tax_no": 20,
-    "vendor": 32,
+    "vendor": 28,
     "category": 11,
-    "status": 12,
+    "status": 14,
     "subtotal": 16,
     "tax": 14,
     "total": 16,
-    "note": 32,
+    "note": 28,
 }
 
 
