@@ -1,10 +1,10 @@
-import { and, count, desc, eq, inArray, sql, type SQL } from "drizzle-orm";
+import { and, count, desc, eq, sql, type Column } from "drizzle-orm";
 
 import type { Advance, AdvanceStatus } from "@/api/generated/types.gen";
 
-import { upsertRows } from "./batches";
 import type { Executor } from "./database";
 import { advances, expenseSummaries } from "./schema";
+import { bindIds, defineStatement, defineUpsert, matchIds } from "./statements";
 
 /** The part of an advance on which the view of its expenses depends. */
 export type AdvanceContext = Pick<
@@ -13,6 +13,61 @@ export type AdvanceContext = Pick<
 >;
 
 const NO_LIMIT = -1;
+
+/** Defines a query by `column` that adds each advance's queued submits to its `pendingMinor`. */
+function defineAdvanceQuery(
+  column: Column,
+): (executor: Executor, value: string, limit: number) => Promise<Advance[]> {
+  const getStatement = defineStatement((executor) => {
+    const queuedTotal = executor
+      .select({
+        totalMinor: sql`coalesce(sum(${expenseSummaries.totalMinor}), 0)`,
+      })
+      .from(expenseSummaries)
+      .where(
+        and(
+          eq(expenseSummaries.isInQueue, true),
+          eq(expenseSummaries.advanceId, advances.id),
+          eq(expenseSummaries.hasQueuedSubmit, true),
+        ),
+      );
+    return executor
+      .select({
+        record: advances.record,
+        queuedMinor: sql<number>`${queuedTotal}`,
+      })
+      .from(advances)
+      .where(eq(column, sql.placeholder("value")))
+      .orderBy(desc(advances.assignedAt), desc(advances.id))
+      .limit(sql.placeholder("limit"));
+  });
+
+  return async (executor, value, limit) => {
+    const rows = await getStatement(executor).all({ value, limit });
+    return rows.map(({ record, queuedMinor }) => ({
+      ...record,
+      pendingMinor: record.pendingMinor + queuedMinor,
+    }));
+  };
+}
+
+const selectById = defineAdvanceQuery(advances.id);
+const selectByStatus = defineAdvanceQuery(advances.status);
+const selectContexts = defineStatement((executor) =>
+  executor
+    .select({
+      id: advances.id,
+      status: advances.status,
+      currency: advances.currency,
+      currencyExponent: advances.currencyExponent,
+    })
+    .from(advances)
+    .where(matchIds(advances.id)),
+);
+const upsertAdvances = defineUpsert(
+  advances,
+  sql`excluded.updated_at > ${advances.updatedAt}`,
+);
 
 /** Stores the records that are newer than the stored ones. Returns their count. */
 export function storeAdvances(
@@ -28,45 +83,7 @@ export function storeAdvances(
     updatedAt: Date.parse(record.updatedAt),
     record,
   }));
-  return upsertRows(
-    executor,
-    advances,
-    rows,
-    sql`excluded.updated_at > ${advances.updatedAt}`,
-  );
-}
-
-/** Adds the queued submits of each advance to its `pendingMinor`. */
-async function selectAdvances(
-  executor: Executor,
-  condition: SQL,
-  limit: number,
-): Promise<Advance[]> {
-  const queuedTotal = executor
-    .select({
-      totalMinor: sql`coalesce(sum(${expenseSummaries.totalMinor}), 0)`,
-    })
-    .from(expenseSummaries)
-    .where(
-      and(
-        eq(expenseSummaries.isInQueue, true),
-        eq(expenseSummaries.advanceId, advances.id),
-        eq(expenseSummaries.hasQueuedSubmit, true),
-      ),
-    );
-  const rows = await executor
-    .select({
-      record: advances.record,
-      queuedMinor: sql<number>`${queuedTotal}`,
-    })
-    .from(advances)
-    .where(condition)
-    .orderBy(desc(advances.assignedAt), desc(advances.id))
-    .limit(limit);
-  return rows.map(({ record, queuedMinor }) => ({
-    ...record,
-    pendingMinor: record.pendingMinor + queuedMinor,
-  }));
+  return upsertAdvances(executor, rows);
 }
 
 export function listAdvances(
@@ -74,18 +91,14 @@ export function listAdvances(
   status: AdvanceStatus,
   limit = NO_LIMIT,
 ): Promise<Advance[]> {
-  return selectAdvances(executor, eq(advances.status, status), limit);
+  return selectByStatus(executor, status, limit);
 }
 
 export async function findAdvance(
   executor: Executor,
   advanceId: string,
 ): Promise<Advance | null> {
-  const [advance] = await selectAdvances(
-    executor,
-    eq(advances.id, advanceId),
-    1,
-  );
+  const [advance] = await selectById(executor, advanceId, 1);
   return advance ?? null;
 }
 
@@ -106,15 +119,9 @@ export async function readAdvanceContexts(
   executor: Executor,
   advanceIds: string[],
 ): Promise<(advanceId: string) => AdvanceContext> {
-  const rows = await executor
-    .select({
-      id: advances.id,
-      status: advances.status,
-      currency: advances.currency,
-      currencyExponent: advances.currencyExponent,
-    })
-    .from(advances)
-    .where(inArray(advances.id, [...new Set(advanceIds)]));
+  const rows = await selectContexts(executor).all(
+    bindIds([...new Set(advanceIds)]),
+  );
   const contexts = new Map(rows.map((row) => [row.id, row]));
 
   return (advanceId) => {

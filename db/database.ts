@@ -2,15 +2,14 @@ import { Mutex } from "async-mutex";
 import { sql } from "drizzle-orm";
 import type { ExpoSQLiteDatabase } from "drizzle-orm/expo-sqlite";
 import { migrate } from "drizzle-orm/expo-sqlite/migrator";
-import type { BaseSQLiteDatabase } from "drizzle-orm/sqlite-core";
-import { drizzle, type SqliteRemoteResult } from "drizzle-orm/sqlite-proxy";
+import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 import type { SqlConnection } from "@/device/sql-connection";
 
 import migrations from "./migrations/migrations";
 
 /** Runs queries. Valid only inside a callback of `Database`. */
-export type Executor = BaseSQLiteDatabase<"async", SqliteRemoteResult>;
+export type Executor = SqliteRemoteDatabase;
 
 type Operation<Result> = (executor: Executor) => Promise<Result>;
 
@@ -24,6 +23,9 @@ export interface Database {
   write<Result>(operation: Operation<Result>): Promise<Result>;
 }
 
+// Android can mount the app again in the same process, which opens its connection again.
+const mutexesByConnection = new WeakMap<SqlConnection, Mutex>();
+
 export async function openDatabase(
   connection: SqlConnection,
 ): Promise<Database> {
@@ -31,15 +33,20 @@ export async function openDatabase(
     const rows = await connection.execute(statement, parameters);
     return { rows: method === "get" ? rows[0] : rows };
   });
-  // Without this pragma, wiped rows stay readable in the file's free pages.
-  await executor.run(sql`PRAGMA secure_delete = ON`);
-  // The proxy driver's own migrator imports node:fs. This one accepts any SQLite driver.
-  await migrate(executor as unknown as ExpoSQLiteDatabase, migrations);
+  const mutex = mutexesByConnection.get(connection) ?? new Mutex();
+  mutexesByConnection.set(connection, mutex);
 
-  const mutex = new Mutex();
+  await mutex.runExclusive(async () => {
+    // Without this pragma, wiped rows stay readable in the file's free pages.
+    await executor.run(sql`PRAGMA secure_delete = ON`);
+    // The proxy driver's own migrator imports node:fs. This one accepts any SQLite driver.
+    await migrate(executor as unknown as ExpoSQLiteDatabase, migrations);
+  });
+
   return {
     read: (operation) => mutex.runExclusive(() => operation(executor)),
+    // With one connection, `executor` and its prepared statements are inside the transaction.
     write: (operation) =>
-      mutex.runExclusive(() => executor.transaction(operation)),
+      mutex.runExclusive(() => executor.transaction(() => operation(executor))),
   };
 }

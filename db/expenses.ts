@@ -1,7 +1,6 @@
-import { eq, inArray } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import { readAdvanceContexts } from "./advances";
-import { splitIntoBatches, upsertRows } from "./batches";
 import type { Executor } from "./database";
 import { getExpenseSummary } from "./expense-summary";
 import { getExpenseView, type ExpenseView } from "./expense-view";
@@ -12,30 +11,41 @@ import {
   outboxItems,
   type ExpenseState,
 } from "./schema";
+import { bindIds, defineStatement, defineUpsert, matchIds } from "./statements";
+
+const selectStates = defineStatement((executor) =>
+  executor
+    .select({ expense: expenses, document: documents, item: outboxItems })
+    .from(expenses)
+    .leftJoin(documents, eq(documents.expenseId, expenses.id))
+    .leftJoin(outboxItems, eq(outboxItems.expenseId, expenses.id))
+    .where(matchIds(expenses.id)),
+);
+const deleteItems = defineStatement((executor) =>
+  executor.delete(outboxItems).where(matchIds(outboxItems.expenseId)),
+);
+const deleteSummaries = defineStatement((executor) =>
+  executor.delete(expenseSummaries).where(matchIds(expenseSummaries.id)),
+);
+const upsertExpenses = defineUpsert(expenses);
+const upsertDocuments = defineUpsert(documents);
+const upsertItems = defineUpsert(outboxItems);
+const upsertSummaries = defineUpsert(expenseSummaries);
 
 export async function readExpenseStates(
   executor: Executor,
   expenseIds: string[],
 ): Promise<Map<string, ExpenseState>> {
   const states = new Map<string, ExpenseState>();
-  for (const batch of splitIntoBatches(expenseIds)) {
-    const rows = await executor
-      .select({ expense: expenses, document: documents, item: outboxItems })
-      .from(expenses)
-      .leftJoin(documents, eq(documents.expenseId, expenses.id))
-      .leftJoin(outboxItems, eq(outboxItems.expenseId, expenses.id))
-      .where(inArray(expenses.id, batch));
-    for (const { expense, document, item } of rows) {
-      const state = states.get(expense.id) ?? {
-        ...expense,
-        document,
-        items: [],
-      };
-      states.set(
-        expense.id,
-        item ? { ...state, items: [...state.items, item] } : state,
-      );
-    }
+  const rows = await selectStates(executor).all(bindIds(expenseIds));
+  for (const { expense, document, item } of rows) {
+    const state: ExpenseState = states.get(expense.id) ?? {
+      ...expense,
+      document,
+      items: [],
+    };
+    if (item) state.items.push(item);
+    states.set(expense.id, state);
   }
   return states;
 }
@@ -47,10 +57,14 @@ export async function readExpenseState(
   return (await readExpenseStates(executor, [expenseId])).get(expenseId);
 }
 
-async function writeSummaries(
+/** The only writer of expenses and outbox items, which keeps the summaries equal to them. */
+export async function writeExpenseStates(
   executor: Executor,
   states: ExpenseState[],
 ): Promise<void> {
+  if (states.length === 0) return;
+
+  const expenseIds = bindIds(states.map((state) => state.id));
   const getAdvance = await readAdvanceContexts(
     executor,
     states.map((state) => state.advanceId),
@@ -58,49 +72,19 @@ async function writeSummaries(
   const summaries = states
     .filter((state) => !state.isDeleted)
     .map((state) => getExpenseSummary(state, getAdvance(state.advanceId)));
-  await executor.delete(expenseSummaries).where(
-    inArray(
-      expenseSummaries.id,
-      states.map((state) => state.id),
-    ),
-  );
-  if (summaries.length > 0)
-    await executor.insert(expenseSummaries).values(summaries);
-}
 
-async function writeItems(
-  executor: Executor,
-  states: ExpenseState[],
-): Promise<void> {
-  const items = states.flatMap((state) => state.items);
-  await executor.delete(outboxItems).where(
-    inArray(
-      outboxItems.expenseId,
-      states.map((state) => state.id),
-    ),
+  await upsertExpenses(executor, states);
+  await upsertDocuments(
+    executor,
+    states.flatMap((state) => state.document ?? []),
   );
-  if (items.length > 0) await executor.insert(outboxItems).values(items);
-}
-
-/** The only writer of expenses and outbox items, which keeps the summaries equal to them. */
-export async function writeExpenseStates(
-  executor: Executor,
-  states: ExpenseState[],
-): Promise<void> {
-  for (const batch of splitIntoBatches(states)) {
-    await upsertRows(
-      executor,
-      expenses,
-      batch.map(({ document, items, ...row }) => row),
-    );
-    await upsertRows(
-      executor,
-      documents,
-      batch.flatMap((state) => state.document ?? []),
-    );
-    await writeItems(executor, batch);
-    await writeSummaries(executor, batch);
-  }
+  await deleteItems(executor).run(expenseIds);
+  await upsertItems(
+    executor,
+    states.flatMap((state) => state.items),
+  );
+  await deleteSummaries(executor).run(expenseIds);
+  await upsertSummaries(executor, summaries);
 }
 
 /** Returns the views in the order of `expenseIds`, without unknown or deleted expenses. */

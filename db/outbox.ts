@@ -8,14 +8,19 @@ import {
   type OutboxItem,
   type OutboxKind,
 } from "./schema";
+import { defineStatement } from "./statements";
 
-/** Returns every item, in the capture order of the expenses. */
-export function listOutboxItems(executor: Executor): Promise<OutboxItem[]> {
-  return executor
+const selectItems = defineStatement((executor) =>
+  executor
     .select(getTableColumns(outboxItems))
     .from(outboxItems)
     .leftJoin(expenses, eq(expenses.id, outboxItems.expenseId))
-    .orderBy(asc(expenses.createdAt));
+    .orderBy(asc(expenses.createdAt)),
+);
+
+/** Returns every item, in the capture order of the expenses. */
+export function listOutboxItems(executor: Executor): Promise<OutboxItem[]> {
+  return selectItems(executor).all();
 }
 
 export function findItem(

@@ -1,12 +1,17 @@
-import { createFakeSqlConnection } from "@/dev/fakes/sql-connection";
+import {
+  createFakeSqlConnection,
+  type FakeSqlConnection,
+} from "@/dev/fakes/sql-connection";
 
 import { openDatabase, type Database } from "../database";
 import { readStoredValues, writeStoredValue } from "../key-values";
 
+let connection: FakeSqlConnection;
 let database: Database;
 
 beforeEach(async () => {
-  database = await openDatabase(await createFakeSqlConnection());
+  connection = await createFakeSqlConnection();
+  database = await openDatabase(connection);
 });
 
 /** Calls `runConcurrently` while a transaction that will fail has an uncommitted row. */
@@ -44,4 +49,11 @@ test("a read does not see the uncommitted rows of a concurrent transaction", asy
   expect(
     await runDuringFailingWrite(() => database.read(readStoredValues)),
   ).toEqual({});
+});
+
+test("opening a connection again waits for its running transaction", async () => {
+  const reopenedDatabase = await runDuringFailingWrite(() =>
+    openDatabase(connection),
+  );
+  expect(await reopenedDatabase.read(readStoredValues)).toEqual({});
 });

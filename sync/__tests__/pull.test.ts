@@ -41,6 +41,7 @@ test("a pull with no change makes two requests and reports no data change", asyn
     await phone.captureReceipt(advanceId),
     createFields(100),
   );
+  await phone.pullChanges();
   api.requests.length = 0;
   phone.reported.dataChangeCount = 0;
   await phone.pullChanges();

@@ -74,19 +74,27 @@ export async function createPhone({ api, clock }: Server, hasSocket = false) {
   const sqlFaults = {
     beforeStatement: null as ((sql: string) => Promise<void>) | null,
   };
-  const sqlConnection: SqlConnection = {
-    async execute(sql, parameters) {
-      statementCount++;
-      await sqlFaults.beforeStatement?.(sql);
-      return services.sqlConnection.execute(sql, parameters);
-    },
-  };
+  let launchCount = 0;
+
+  /** Returns the connection of one launch. It freezes when the next launch begins. */
+  function openConnection(): SqlConnection {
+    const launchNumber = launchCount;
+    return {
+      async execute(sql, parameters) {
+        statementCount++;
+        await sqlFaults.beforeStatement?.(sql);
+        return launchNumber === launchCount
+          ? services.sqlConnection.execute(sql, parameters)
+          : new Promise(() => {});
+      },
+    };
+  }
 
   const startEngine = () =>
     createSyncEngine(
       {
         ...services,
-        sqlConnection,
+        sqlConnection: openConnection(),
         httpClient: link.httpClient,
         createSocket: hasSocket
           ? api.createSocket
@@ -131,6 +139,7 @@ export async function createPhone({ api, clock }: Server, hasSocket = false) {
     },
     signOut: () => finishAction(phone.engine.session.signOut()),
     async restartApp() {
+      launchCount++;
       phone.engine.stop();
       sqlFaults.beforeStatement = null;
       // SQLite rolls back the open transaction of a killed process; without one, ROLLBACK fails.
