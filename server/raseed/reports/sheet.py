@@ -52,9 +52,10 @@ STYLE_PROPERTIES: dict[Style, dict[str, object]] = {
         "border": 1,
         "align": "center",
     },
-    Style.BODY: {"text_wrap": True, "border": 1, "indent": 1},
-    Style.TOTAL: {"bold": True, "bg_color": "#F3F5F7", "top": 1, "bottom": 1, "indent": 1},
+    Style.BODY: {"text_wrap": True, "border": 1},
+    Style.TOTAL: {"bold": True, "bg_color": "#F3F5F7", "top": 1, "bottom": 1},
 }
+INDENTED_STYLES = (Style.BODY, Style.TOTAL)
 FIXED_ROW_HEIGHTS = {Style.TITLE: 30, Style.HEADING: 22, Style.PLAIN: 17, Style.TOTAL: 17}
 
 
@@ -152,6 +153,7 @@ class ReportSheet:
                     "num_format": number_format,
                     "align": "right" if is_amount or self._is_right_to_left else "left",
                     "valign": "vcenter",
+                    "indent": int(number_format == TEXT_FORMAT and style in INDENTED_STYLES),
                     **STYLE_PROPERTIES[style],
                 }
             )
