@@ -1,6 +1,7 @@
 """Conversion of every exception, the framework's included, to an `ErrorResponse`."""
 
 import logging
+from collections.abc import Iterable
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -27,6 +28,10 @@ def create_error_response(error: ApiError) -> JSONResponse:
     )
 
 
+def get_field_errors(details: Iterable[ErrorDetails]) -> dict[str, FieldErrorCode]:
+    return {_get_field_name(detail): _get_field_error_code(detail) for detail in details}
+
+
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ApiError)(_handle_api_error)
     app.exception_handler(RequestValidationError)(_handle_validation_error)
@@ -42,8 +47,7 @@ async def _handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
 async def _handle_validation_error(
     _request: Request, error: RequestValidationError
 ) -> JSONResponse:
-    fields = {_get_field_name(detail): _get_field_error_code(detail) for detail in error.errors()}
-    return create_error_response(ValidationFailedError(fields))
+    return create_error_response(ValidationFailedError(get_field_errors(error.errors())))
 
 
 async def _handle_http_exception(_request: Request, exception: HTTPException) -> JSONResponse:

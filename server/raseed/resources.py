@@ -49,6 +49,7 @@ async def open_resources(settings: Settings, clock: Clock) -> AsyncIterator[Reso
                     notifier=create_notifier(settings),
                 )
     finally:
-        subscriber_task.cancel()
-        await asyncio.wait([subscriber_task])
+        # The Redis client can lose a cancellation that coincides with a completed write.
+        while subscriber_task.cancel():
+            await asyncio.wait([subscriber_task], timeout=1)
         await engine.dispose()

@@ -8,6 +8,8 @@ import os
 
 import psycopg
 import pytest
+from psycopg.conninfo import conninfo_to_dict
+from redis import Redis
 
 from raseed.auth.api_keys import create_api_key
 from raseed.main import create_app
@@ -16,6 +18,7 @@ from raseed.settings import Settings
 from tests.support.clients import ApiClient, EmployeeClient, FinanceClient, read_json
 from tests.support.clock import FakeClock
 from tests.support.database import create_database, run_alembic
+from tests.support.processes import RedisProcess
 from tests.support.smtp_sink import SmtpSink
 
 
@@ -37,9 +40,13 @@ def database(database_url):
         yield connection
 
 
-@pytest.fixture
-def redis_url():
-    return os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
+@pytest.fixture(scope="session")
+def redis_url(database_url):
+    url = os.environ.get("REDIS_URL") or "redis://localhost:6379/0"
+    yield url
+    with Redis.from_url(url) as redis:
+        for key in redis.scan_iter(f"*{conninfo_to_dict(database_url)['dbname']}*"):
+            redis.delete(key)
 
 
 @pytest.fixture
@@ -141,3 +148,10 @@ async def advance(finance, employee):
 @pytest.fixture
 async def draft(employee, advance):
     return await employee.create_draft(advance)
+
+
+@pytest.fixture
+async def redis_process():
+    """A Redis server that the test may stop. Override `redis_url` to make the API use it."""
+    async with RedisProcess() as process:
+        yield process

@@ -96,9 +96,10 @@ def create_advance_table() -> None:
         sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("settled_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
-        sa.CheckConstraint("budget_minor > 0", name="ck_advance_budget_positive"),
+        sa.CheckConstraint("budget_minor > 0", name=op.f("ck_advance_budget_positive")),
         sa.CheckConstraint(
-            "refund_due_minor BETWEEN 0 AND budget_minor", name="ck_advance_refund_within_budget"
+            "refund_due_minor BETWEEN 0 AND budget_minor",
+            name=op.f("ck_advance_refund_within_budget"),
         ),
         sa.ForeignKeyConstraint(["employee_id"], ["employee.id"], name="fk_advance_employee_id"),
         sa.PrimaryKeyConstraint("id", name="pk_advance"),
@@ -260,16 +261,17 @@ def create_submission_table() -> None:
         sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("rejection_reason", sa.String(), nullable=True),
         sa.CheckConstraint(
-            "is_latest OR status = 'rejected'", name="ck_submission_superseded_is_rejected"
+            "is_latest OR status = 'rejected'", name=op.f("ck_submission_superseded_is_rejected")
         ),
         sa.CheckConstraint(
-            "abs(subtotal_minor + tax_minor - total_minor) <= 1", name="ck_submission_sum_matches"
+            "abs(subtotal_minor + tax_minor - total_minor) <= 1",
+            name=op.f("ck_submission_sum_matches"),
         ),
-        sa.CheckConstraint("subtotal_minor >= 0", name="ck_submission_subtotal_not_negative"),
+        sa.CheckConstraint("subtotal_minor >= 0", name=op.f("ck_submission_subtotal_not_negative")),
         sa.CheckConstraint(
-            "tax_minor BETWEEN 0 AND total_minor", name="ck_submission_tax_within_total"
+            "tax_minor BETWEEN 0 AND total_minor", name=op.f("ck_submission_tax_within_total")
         ),
-        sa.CheckConstraint("total_minor > 0", name="ck_submission_total_positive"),
+        sa.CheckConstraint("total_minor > 0", name=op.f("ck_submission_total_positive")),
         sa.ForeignKeyConstraint(["advance_id"], ["advance.id"], name="fk_submission_advance_id"),
         sa.ForeignKeyConstraint(["employee_id"], ["employee.id"], name="fk_submission_employee_id"),
         sa.ForeignKeyConstraint(["expense_id"], ["expense.id"], name="fk_submission_expense_id"),

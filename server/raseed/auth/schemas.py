@@ -52,4 +52,4 @@ class PreferencesRequest(Schema):
 
 
 def build_employee(employee: models.Employee) -> Employee:
-    return Employee.model_validate(employee, from_attributes=True, by_alias=False)
+    return Employee(**employee.model_dump())

@@ -63,15 +63,14 @@ async def end_session(
 
 def encode_token(settings: Settings, employee_session: EmployeeSession) -> str:
     claims = {"sid": str(employee_session.id), "exp": employee_session.expires_at}
-    return jwt.encode(claims, settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, _get_signing_key(settings))
 
 
 async def authenticate_token(resources: Resources, token: str) -> AuthenticatedEmployee:
     try:
         claims = jwt.decode(
             token,
-            resources.settings.secret_key.get_secret_value(),
-            algorithms=[TOKEN_ALGORITHM],
+            _get_signing_key(resources.settings),
             # The row's `expires_at` decides, against the injected clock.
             options={"require": ["sid"], "verify_exp": False},
         )
@@ -87,3 +86,7 @@ async def authenticate_token(resources: Resources, token: str) -> AuthenticatedE
     if owner is None:
         raise UnauthorizedError
     return AuthenticatedEmployee(owner.id, owner.employee_no, session_id)
+
+
+def _get_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -6,6 +6,7 @@ from typing import BinaryIO
 from uuid import UUID
 
 from sqlalchemy import func
+from sqlalchemy.exc import IntegrityError
 from sqlmodel import col, or_, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -70,6 +71,9 @@ async def upload_document(
             session.add(row)
             await session.flush()
         is_inserted = True
+    except IntegrityError as error:
+        # Another employee, whom this lock does not exclude, has just used one of the ids.
+        raise NotFoundError("Expense") from error
     finally:
         if not is_inserted:
             await storage.delete_files(resources.settings, document.storage_key)

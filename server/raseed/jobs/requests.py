@@ -1,8 +1,6 @@
 """The API's side of an extraction: create the job, publish it and wait for its outcome."""
 
-import asyncio
 import time
-from contextlib import suppress
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import insert
@@ -15,6 +13,7 @@ from raseed.events.publisher import ChangePublisher
 from raseed.expenses.schemas import Extraction, build_extraction
 from raseed.expenses.service import check_not_deleted, get_own_expense
 from raseed.jobs.leases import IS_UNLEASED
+from raseed.jobs.waiting import wait_for_event
 from raseed.models import ExtractionErrorCode, ExtractionJob
 from raseed.resources import Resources
 
@@ -52,9 +51,7 @@ async def request_extraction(
             remaining_seconds = deadline - time.monotonic()
             if remaining_seconds <= 0:
                 return None
-            with suppress(TimeoutError):
-                async with asyncio.timeout(min(remaining_seconds, POLL_INTERVAL_SECONDS)):
-                    await change_event.wait()
+            await wait_for_event(change_event, min(remaining_seconds, POLL_INTERVAL_SECONDS))
 
 
 async def _ensure_job(

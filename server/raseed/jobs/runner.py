@@ -16,6 +16,7 @@ from raseed.extraction.pdf import render_page_images
 from raseed.extraction.pipeline import extract_fields
 from raseed.extraction.result import ExtractionResult, NoInvoiceError, UnreadableFileError
 from raseed.jobs import leases
+from raseed.jobs.waiting import wait_for_event
 from raseed.models import Document, ExtractionErrorCode, ExtractionJob, MimeType
 from raseed.settings import WorkerSettings
 
@@ -48,7 +49,8 @@ async def _run_attempt(
     """Return the job's outcome, or None after an error that another attempt may not repeat."""
     if job.attempt_count > MAX_ATTEMPTS:
         return ExtractionErrorCode.EXTRACTION_FAILED
-    renewal_task = asyncio.create_task(_renew_lease_periodically(session_factory, job))
+    stop_event = asyncio.Event()
+    renewal_task = asyncio.create_task(_renew_lease_until(stop_event, session_factory, job))
     try:
         return await _extract_document(settings, session_factory, job)
     except NoInvoiceError:
@@ -59,13 +61,15 @@ async def _run_attempt(
         logger.exception("Attempt %d for expense %s failed", job.attempt_count, job.expense_id)
         return None
     finally:
-        renewal_task.cancel()
-        await asyncio.wait([renewal_task])
+        # Not `cancel`: a cancellation that arrives during a database call can be lost.
+        stop_event.set()
+        await renewal_task
 
 
-async def _renew_lease_periodically(session_factory: SessionFactory, job: ExtractionJob) -> None:
-    while True:
-        await asyncio.sleep(LEASE_RENEWAL_INTERVAL_SECONDS)
+async def _renew_lease_until(
+    stop_event: asyncio.Event, session_factory: SessionFactory, job: ExtractionJob
+) -> None:
+    while not await wait_for_event(stop_event, LEASE_RENEWAL_INTERVAL_SECONDS):
         try:
             async with session_factory.begin() as session:
                 await leases.renew_lease(session, job)

@@ -45,3 +45,30 @@ def run_alembic(database_url, *arguments):
         env={**os.environ, "DATABASE_URL": database_url},
         check=True,
     )
+
+
+def count_rows(database, table_name):
+    return database.execute(f"SELECT count(*) FROM {table_name}").fetchone()[0]
+
+
+def count_used_connections(resources):
+    return resources.autocommit_engine.pool.checkedout()
+
+
+def insert_drafts(database, advance, count):
+    """Insert drafts without files, created when `advance` was assigned."""
+    database.execute(
+        """
+        WITH draft AS (
+            INSERT INTO expense
+                (id, employee_id, advance_id, status, edited_fields, created_at, updated_at)
+            SELECT gen_random_uuid(), employee_id, id, 'draft', '{}', assigned_at,
+                updated_at - number * interval '1 ms'
+            FROM advance, generate_series(1, %s::int) AS number WHERE id = %s
+            RETURNING id
+        )
+        INSERT INTO document (id, expense_id, mime_type, size_bytes, pages, sha256, storage_key)
+        SELECT gen_random_uuid(), id, 'image/jpeg', 1, 1, id, id FROM draft
+        """,
+        [count, advance["id"]],
+    )

@@ -24,7 +24,7 @@ def create_png_header(width, height):
 
 
 def create_pdf(lines=(), *, page_count=1, user_password=None):
-    pdf = FPDF(format="A5")
+    pdf = FPDF()
     pdf.set_title(str(uuid4()))
     pdf.set_font("Helvetica", size=12)
     if user_password is not None:
@@ -33,3 +33,7 @@ def create_pdf(lines=(), *, page_count=1, user_password=None):
         pdf.add_page()
         pdf.multi_cell(0, 10, "\n".join(lines))
     return bytes(pdf.output())
+
+
+def list_stored_files(settings):
+    return [path for path in settings.storage_directory.rglob("*") if path.is_file()]

@@ -1,0 +1,61 @@
+import pytest
+
+from raseed.main import create_app
+from raseed.settings import Settings, load_settings
+
+
+@pytest.fixture(autouse=True)
+def valid_environment(settings, tmp_path, monkeypatch):
+    # Leaves the directory that may hold a developer's .env file.
+    monkeypatch.chdir(tmp_path)
+
+
+@pytest.mark.parametrize(
+    "name", ["DATABASE_URL", "SECRET_KEY", "STORAGE_DIRECTORY", "SMTP_HOST", "MAIL_FROM"]
+)
+def test_missing_setting_is_named(monkeypatch, name):
+    monkeypatch.delenv(name)
+
+    with pytest.raises(SystemExit, match=f"Setting {name} is missing"):
+        create_app()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [
+        ("DATABASE_URL", "mysql://user:hunter2@localhost/raseed"),
+        ("DATABASE_URL", "postgresql://user:hunter2%zz@localhost/raseed"),
+        ("REDIS_URL", "redis://localhost:hunter2"),
+        ("SECRET_KEY", "hunter2"),
+        ("SMTP_PORT", "hunter2"),
+        ("SMTP_SECURITY", "hunter2"),
+        ("MAIL_FROM", "hunter2"),
+        ("SMS_GATEWAY_URL", "hunter2"),
+        ("COMPANY_TIME_ZONE", "Asia/Jeddah"),
+        ("COMPANY_TIME_ZONE", "Asia"),
+        ("PHONE_REGION", "KSA"),
+        ("STORAGE_DIRECTORY", "/dev/null/storage"),
+    ],
+)
+def test_invalid_setting_is_named_without_its_secret(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=f"Setting {name} is invalid") as exit_info:
+        create_app()
+
+    assert "hunter2" not in str(exit_info.value)
+
+
+def test_env_file_supplies_a_setting(tmp_path):
+    (tmp_path / ".env").write_text("COMPANY_NAME=شركة البناء\nSMS_GATEWAY_URL=\n", encoding="utf-8")
+
+    assert load_settings(Settings).company_name == "شركة البناء"
+
+
+@pytest.mark.parametrize(
+    "value", ["http://a.test, http://b.test/", '["http://a.test", "http://b.test"]']
+)
+def test_origins_are_a_comma_separated_or_json_list(monkeypatch, value):
+    monkeypatch.setenv("CORS_ORIGINS", value)
+
+    assert load_settings(Settings).cors_origins == ["http://a.test", "http://b.test"]
