@@ -10,6 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from raseed.settings import DatabaseSettings, Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Without it, a query to a host that disappeared waits about 15 minutes for TCP to give up.
+TCP_USER_TIMEOUT_MS = 10_000
 # A lost or refused connection, a full disk, or an exhausted pool: a retry can succeed.
 DATABASE_OUTAGE_ERRORS = (exc.OperationalError, exc.TimeoutError)
 
@@ -36,6 +38,7 @@ def _create_engine(settings: DatabaseSettings, pool_options: dict[str, Any]) -> 
     # libpq parses DATABASE_URL, so every form that psql accepts works.
     connect_args = {
         "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        "tcp_user_timeout": TCP_USER_TIMEOUT_MS,
         "client_encoding": "utf8",
         **conninfo_to_dict(settings.database_url.get_secret_value()),
     }

@@ -1,8 +1,9 @@
 """Settings from environment variables or `.env`. Each process requires only those that it uses."""
 
+import sys
 from email.utils import parseaddr
 from pathlib import Path
-from typing import Annotated, Literal, TypeVar
+from typing import Annotated, Literal, NoReturn, TypeVar
 from zoneinfo import ZoneInfo
 
 import phonenumbers
@@ -10,7 +11,10 @@ import psycopg
 from psycopg.conninfo import conninfo_to_dict
 from pydantic import Field, HttpUrl, SecretStr, ValidationError, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
-from redis.connection import parse_url
+from redis.asyncio.connection import parse_url
+
+# `uvicorn --workers` endlessly restarts a process that exits with any other status.
+START_UP_FAILURE_STATUS = 3
 
 
 class DatabaseSettings(BaseSettings):
@@ -128,4 +132,9 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
             )
             for detail in error.errors()
         ]
-        raise SystemExit("\n".join(lines)) from None
+        abort_start_up("\n".join(lines))
+
+
+def abort_start_up(message: str) -> NoReturn:
+    print(message, file=sys.stderr)
+    sys.exit(START_UP_FAILURE_STATUS)

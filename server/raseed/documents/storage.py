@@ -10,7 +10,7 @@ from uuid import uuid4
 import aiofiles
 import aiofiles.os
 
-from raseed.settings import WorkerSettings
+from raseed.settings import WorkerSettings, abort_start_up
 
 COPY_CHUNK_BYTES = 1024 * 1024
 
@@ -22,9 +22,9 @@ def prepare_storage_directory(settings: WorkerSettings) -> None:
     try:
         settings.storage_directory.mkdir(parents=True, exist_ok=True)
     except OSError as error:
-        raise SystemExit(f"Setting STORAGE_DIRECTORY is invalid: {error}") from None
+        abort_start_up(f"Setting STORAGE_DIRECTORY is invalid: {error}")
     if not os.access(settings.storage_directory, os.W_OK):
-        raise SystemExit("Setting STORAGE_DIRECTORY is invalid: the directory is not writable")
+        abort_start_up("Setting STORAGE_DIRECTORY is invalid: the directory is not writable")
 
 
 def create_storage_key() -> str:

@@ -1,6 +1,7 @@
 """Submitting an expense for approval."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import update
@@ -38,7 +39,7 @@ async def submit_expense(
     expense, document = await get_own_expense(session, employee.id, expense_id)
     check_not_deleted(expense)
     was_submitted = expense.submission_id is not None
-    if was_submitted and await session.get(Submission, (expense.id, request.submission_id)):
+    if was_submitted and await _is_known_submission(session, expense.id, request.submission_id):
         advance = await get_own_advance(session, employee.id, expense.advance_id)
         return SubmitResult(expense=build_expense(expense, document), advance=advance)
 
@@ -86,6 +87,12 @@ async def submit_expense(
     return SubmitResult(expense=build_expense(expense, document), advance=advance)
 
 
+async def _is_known_submission(
+    session: AsyncSession, expense_id: UUID, submission_id: UUID
+) -> bool:
+    return await session.get(Submission, (expense_id, submission_id)) is not None
+
+
 def _build_submission(
     expense: Expense,
     document: Document,
@@ -93,8 +100,9 @@ def _build_submission(
     edited_fields: list[str],
     submitted_at: datetime,
 ) -> Submission:
+    fields: dict[str, Any] = {name: None if value == "" else value for name, value in request}
     return Submission(
-        **{name: None if value == "" else value for name, value in request},
+        **fields,
         expense_id=expense.id,
         employee_id=expense.employee_id,
         edited_fields=edited_fields,

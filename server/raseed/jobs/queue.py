@@ -18,6 +18,7 @@ EXTRACTION_TASK_NAME = "raseed.extract_document"
 MAX_DEFAULT_CONCURRENCY = 4
 # Bounds the wait behind other publications, each of which can take a Redis timeout.
 PUBLISH_WAIT_SECONDS = 5
+BROKER_OUTAGE_ERRORS = (OperationalError, *REDIS_OUTAGE_ERRORS)
 
 logger = logging.getLogger(__name__)
 
@@ -40,6 +41,10 @@ def create_celery_app(settings: WorkerSettings) -> Celery:
     return app
 
 
+def send_job_message(app: Celery, job_id: UUID) -> None:
+    app.send_task(EXTRACTION_TASK_NAME, args=[str(job_id)])
+
+
 class JobQueue:
     """Publishes from the API. Celery blocks, so it gets a thread that file access never needs."""
 
@@ -56,8 +61,8 @@ class JobQueue:
         loop = asyncio.get_running_loop()
         try:
             async with asyncio.timeout(PUBLISH_WAIT_SECONDS):
-                await loop.run_in_executor(self._executor, self._send_task, job_id)
-        except (OperationalError, *REDIS_OUTAGE_ERRORS) as error:
+                await loop.run_in_executor(self._executor, send_job_message, self._celery, job_id)
+        except BROKER_OUTAGE_ERRORS as error:
             logger.warning("Cannot publish extraction job %s to Redis: %r", job_id, error)
             raise ApiError(
                 ErrorCode.SERVICE_UNAVAILABLE, "The extraction queue is unavailable. Retry later."
@@ -66,6 +71,3 @@ class JobQueue:
     def close(self) -> None:
         self._executor.shutdown(wait=False, cancel_futures=True)
         self._celery.close()
-
-    def _send_task(self, job_id: UUID) -> None:
-        self._celery.send_task(EXTRACTION_TASK_NAME, args=[str(job_id)])

@@ -203,6 +203,21 @@ async def test_leased_job_is_not_republished(draft, enqueue_job, claim_job, coun
     assert count_messages() == 1
 
 
+async def test_waiting_request_republishes_a_job_whose_lease_expires(
+    employee, draft, job_id, claim_job, run_job, count_messages, database, monkeypatch
+):
+    monkeypatch.setattr(requests, "POLL_INTERVAL_SECONDS", 0.01)
+    request_task = asyncio.create_task(employee.extract_expense(draft))
+    await wait_until(lambda: count_messages() == 1)
+
+    await claim_job(job_id)
+    expire_lease(database)
+
+    await wait_until(lambda: count_messages() == 2)
+    await run_job(job_id)
+    assert (await request_task).status_code == 200
+
+
 async def test_duplicate_deliveries_run_one_extraction(job_id, run_job, extract_fields):
     await asyncio.gather(*(run_job(job_id) for _ in range(5)))
 

@@ -2,7 +2,7 @@
 
 import pytest
 
-from tests.support.clients import get_error, read_json
+from tests.support.clients import read_json
 from tests.support.extractions import RECEIPT_LINES
 from tests.support.files import create_pdf
 from tests.support.network import wait_until
@@ -14,11 +14,6 @@ def redis_url(redis_process):
     return redis_process.url
 
 
-@pytest.fixture(autouse=True)
-def short_poll_interval(monkeypatch):
-    monkeypatch.setattr("raseed.jobs.requests.POLL_INTERVAL_SECONDS", 0.1)
-
-
 async def extract_until_finished(employee, expense):
     """Repeat the call after each 202 or 503, as the app's outbox does."""
 
@@ -27,6 +22,16 @@ async def extract_until_finished(employee, expense):
         return None if response.status_code in (202, 503) else response
 
     return await wait_until(get_final_response)
+
+
+async def wait_for_outcome(employee, expense):
+    """Only pull, so that the worker has to recover the job by itself."""
+
+    async def pull_outcome():
+        record = await employee.pull_expense(expense)
+        return record["extraction"] or record["extractionError"]
+
+    return await wait_until(pull_outcome)
 
 
 async def test_worker_reads_a_receipt(employee, advance):
@@ -49,7 +54,7 @@ async def test_job_of_a_killed_worker_is_finished_by_the_next(
         worker.release_extractions()
         await worker.start()
 
-        assert (await extract_until_finished(employee, draft)).status_code == 200
+        assert (await wait_for_outcome(employee, draft))["total"] == "115.00"
 
 
 async def test_running_and_queued_jobs_survive_a_redis_restart(
@@ -65,12 +70,15 @@ async def test_running_and_queued_jobs_survive_a_redis_restart(
         await redis_process.start()
         worker.release_extractions()
 
-        responses = [await extract_until_finished(employee, draft) for draft in drafts]
-    assert [response.status_code for response in responses] == [200, 200, 200]
+        extractions = [await wait_for_outcome(employee, draft) for draft in drafts]
+    assert [extraction["total"] for extraction in extractions] == ["115.00"] * 3
 
 
-async def test_job_that_always_exceeds_the_time_limit_fails(employee, draft, tmp_path):
+async def test_job_fails_when_its_last_attempt_exceeds_the_time_limit(
+    employee, draft, enqueue_job, database, tmp_path
+):
+    await enqueue_job(draft)
+    database.execute("UPDATE extraction_job SET attempt_count = 2")
+
     async with GatedWorkerProcess(tmp_path, TIME_LIMIT="1"):
-        response = await extract_until_finished(employee, draft)
-
-    assert get_error(response) == (422, "extraction_failed")
+        assert await wait_for_outcome(employee, draft) == "extraction_failed"

@@ -1,4 +1,5 @@
 import pytest
+from uvicorn.config import STARTUP_FAILURE
 
 from raseed.main import create_app
 from raseed.settings import Settings, load_settings
@@ -10,14 +11,20 @@ def valid_environment(settings, tmp_path, monkeypatch):
     monkeypatch.chdir(tmp_path)
 
 
+def read_start_up_error(capsys):
+    with pytest.raises(SystemExit) as exit_info:
+        create_app()
+    assert exit_info.value.code == STARTUP_FAILURE
+    return capsys.readouterr().err
+
+
 @pytest.mark.parametrize(
     "name", ["DATABASE_URL", "SECRET_KEY", "STORAGE_DIRECTORY", "SMTP_HOST", "MAIL_FROM"]
 )
-def test_missing_setting_is_named(monkeypatch, name):
+def test_missing_setting_is_named(monkeypatch, capsys, name):
     monkeypatch.delenv(name)
 
-    with pytest.raises(SystemExit, match=f"Setting {name} is missing"):
-        create_app()
+    assert f"Setting {name} is missing" in read_start_up_error(capsys)
 
 
 @pytest.mark.parametrize(
@@ -37,13 +44,13 @@ def test_missing_setting_is_named(monkeypatch, name):
         ("STORAGE_DIRECTORY", "/dev/null/storage"),
     ],
 )
-def test_invalid_setting_is_named_without_its_secret(monkeypatch, name, value):
+def test_invalid_setting_is_named_without_its_secret(monkeypatch, capsys, name, value):
     monkeypatch.setenv(name, value)
 
-    with pytest.raises(SystemExit, match=f"Setting {name} is invalid") as exit_info:
-        create_app()
+    message = read_start_up_error(capsys)
 
-    assert "hunter2" not in str(exit_info.value)
+    assert f"Setting {name} is invalid" in message
+    assert "hunter2" not in message
 
 
 def test_env_file_supplies_a_setting(tmp_path):

@@ -5,7 +5,7 @@ import time
 from datetime import timedelta
 from pathlib import Path
 
-from raseed.jobs import leases, runner
+from raseed.jobs import leases, recovery, runner
 from raseed.worker import app, extract_document
 from tests.support.extractions import EXTRACTION
 
@@ -22,5 +22,6 @@ def extract_when_released(_content, **_company):
 
 runner.extract_fields = extract_when_released
 runner.LEASE_RENEWAL_INTERVAL_SECONDS = 0.2
+recovery.RECOVERY_INTERVAL_SECONDS = 1
 leases.LEASE_DURATION = timedelta(seconds=1)
 extract_document.time_limit = int(os.environ.get("TIME_LIMIT", extract_document.time_limit))
