@@ -11,7 +11,7 @@ import type { ReactElement } from "react";
 
 import { Screen } from "@/components/ui/screen";
 import { ErrorState } from "@/components/ui/screen-states";
-import { useServices } from "@/hooks/use-services";
+import { useLanguage } from "@/hooks/use-language";
 import { useSession } from "@/hooks/use-session";
 import { useSettings } from "@/hooks/use-settings";
 import { useTheme } from "@/hooks/use-theme";
@@ -36,7 +36,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 export default function RootLayout(): ReactElement {
   const { colors, isDark } = useTheme();
-  const { layoutDirection } = useServices();
+  const { direction } = useLanguage();
   const { status, isRenewalDue } = useSession();
   const { wasBiometricOffered } = useSettings();
   const isSignedIn = status === "signed_in";
@@ -44,7 +44,7 @@ export default function RootLayout(): ReactElement {
   // When a guard removes the current route, the first allowed route below opens.
   return (
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
-      <LocaleProvider direction={layoutDirection.getCurrent()}>
+      <LocaleProvider direction={direction}>
         <Stack
           screenOptions={{
             headerShown: false,

@@ -1,20 +1,23 @@
 import { useSyncExternalStore } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { Direction } from "@/device/layout-direction";
 import { useServices } from "@/hooks/use-services";
 import type { Language } from "@/locales/i18n";
 
+export const DIRECTIONS: Record<Language, Direction> = { ar: "rtl", en: "ltr" };
+
 type ActiveLanguage = {
   language: Language;
-  direction: "ltr" | "rtl";
+  direction: Direction;
   isRtl: boolean;
 };
 
 export function useLanguage(): ActiveLanguage {
   const { i18n } = useTranslation();
-  return i18n.language === "ar"
-    ? { language: "ar", direction: "rtl", isRtl: true }
-    : { language: "en", direction: "ltr", isRtl: false };
+  const language = i18n.language === "ar" ? "ar" : "en";
+  const direction = DIRECTIONS[language];
+  return { language, direction, isRtl: direction === "rtl" };
 }
 
 /** Returns the first supported language among the device's, else English. */

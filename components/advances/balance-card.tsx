@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import type { Advance } from "@/api/generated/types.gen";
-import { AmountText } from "@/components/ui/amount-text";
 import { Text } from "@/components/ui/text";
 import { type CurrencyFormat, useFormatters } from "@/hooks/use-formatters";
+import { useLanguage } from "@/hooks/use-language";
 import { useTheme } from "@/hooks/use-theme";
 import { getBalance } from "@/libs/balance";
 
@@ -32,6 +32,7 @@ function LabeledAmount({
 }: LabeledAmountProps & { isHeadline?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatFigure, formatCurrencyCode } = useFormatters();
+  const { isRtl } = useLanguage();
   const label = t(`advances.${name}`);
   return (
     <View
@@ -42,28 +43,22 @@ function LabeledAmount({
       <Text variant={isHeadline ? "label" : "detail"} color="onAccent">
         {label}
       </Text>
-      {isHeadline ? (
-        <View style={styles.figure}>
-          <Text
-            variant="figure"
-            color="onAccent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.digits}
-          >
-            {formatFigure(amountMinor, currency)}
-          </Text>
+      <View style={[styles.figure, !isRtl && styles.currencyFirst]}>
+        <Text
+          variant={isHeadline ? "figure" : "amount"}
+          color="onAccent"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={styles.digits}
+        >
+          {formatFigure(amountMinor, currency)}
+        </Text>
+        {isHeadline && (
           <Text variant="headline" color="onAccent">
             {formatCurrencyCode(currency.currency)}
           </Text>
-        </View>
-      ) : (
-        <AmountText
-          color="onAccent"
-          amountMinor={amountMinor}
-          currency={currency}
-        />
-      )}
+        )}
+      </View>
     </View>
   );
 }
@@ -131,6 +126,7 @@ export function BalanceCard({ advance }: { advance: Advance }): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: 12, borderRadius: 24, borderCurve: "continuous", padding: 20 },
   figure: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  currencyFirst: { flexDirection: "row-reverse", justifyContent: "flex-end" },
   digits: { flexShrink: 1, fontVariant: ["tabular-nums"] },
   separator: { height: StyleSheet.hairlineWidth, opacity: 0.35 },
   grid: {

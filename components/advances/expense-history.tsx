@@ -24,7 +24,7 @@ import type { ExpenseGroup, ExpenseView } from "@/db/expense-view";
 import { useAdvanceExpenses } from "@/hooks/use-expenses";
 
 /** Lets the last row scroll clear of the floating button. */
-const FOOTER_HEIGHT = 72;
+const FOOTER_HEIGHT = 80;
 
 type GroupHeading = { id: ExpenseGroup; expenseCount: number };
 type HistoryItem = GroupHeading | ExpenseView;

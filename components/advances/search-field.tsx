@@ -28,7 +28,7 @@ export function SearchField({
       <Input
         role="searchbox"
         aria-label={t("advances.search")}
-        placeholder={t("advances.searchPlaceholder")}
+        placeholder={t("advances.search")}
         value={searchText}
         onChangeText={onChange}
         onFocus={() => onFocusChange(true)}

@@ -5,11 +5,9 @@ import { StyleSheet, View } from "react-native";
 import type { AdvanceStatus } from "@/api/generated/types.gen";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { MAX_BAR_FONT_SCALE } from "@/components/ui/typography";
 import { ADVANCE_STATUSES } from "@/hooks/advance-filter";
 import { useTheme } from "@/hooks/use-theme";
-
-/** Three segments share one row, so their labels cannot grow as far as other text. */
-const MAX_LABEL_SCALE = 1.3;
 
 type StatusFilterProps = {
   selectedStatus: AdvanceStatus;
@@ -57,7 +55,7 @@ export function StatusFilter({
             <Text
               variant="caption"
               color={isSelected ? "onAccent" : "mutedText"}
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               isCentered
             >
               {label}

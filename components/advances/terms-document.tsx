@@ -23,12 +23,15 @@ type ScrollMetrics = {
 
 type TermsDocumentProps = {
   advance: Advance;
+  /** Whether the terms were replaced while the screen was open. */
+  hasChanged: boolean;
   /** Called when the last line is visible, also if the terms need no scrolling. */
   onEndVisible: () => void;
 };
 
 export function TermsDocument({
   advance,
+  hasChanged,
   onEndVisible,
 }: TermsDocumentProps): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +67,7 @@ export function TermsDocument({
         updateMetrics({ contentHeight })
       }
     >
+      {hasChanged && <Banner tone="warning" title={t("errors.stale_terms")} />}
       <HeadlineCard
         name="budget"
         amountMinor={advance.budgetMinor}

@@ -66,23 +66,22 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
         />
       );
     }
-    if (termsVersion !== initialVersion && !hasAgreed) {
-      return <Banner tone="warning" title={t("errors.stale_terms")} />;
+    if (error && acceptance.variables?.termsVersion === termsVersion) {
+      return <Banner tone="danger" title={getErrorMessage(error)} />;
     }
-    return error && <Banner tone="danger" title={getErrorMessage(error)} />;
+    return hasRead ? null : (
+      <StatusLabel
+        tone="accent"
+        icon="arrow-down"
+        label={t("terms.scrollToEnd")}
+      />
+    );
   }
 
   const footer = (advance.status === "pending_acceptance" ||
     acceptance.isPending) && (
     <>
       {renderNotice()}
-      {!hasRead && (
-        <StatusLabel
-          tone="accent"
-          icon="arrow-down"
-          label={t("terms.scrollToEnd")}
-        />
-      )}
       <Checkbox
         label={t("terms.agree")}
         isChecked={hasAgreed}
@@ -106,6 +105,7 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
     >
       <TermsDocument
         key={termsVersion}
+        hasChanged={termsVersion !== initialVersion}
         advance={advance}
         onEndVisible={() => setReadVersion(termsVersion)}
       />

@@ -3,19 +3,23 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
-import { useServices } from "@/hooks/use-services";
+import { MAX_BAR_FONT_SCALE } from "@/components/ui/typography";
+import { useLanguage } from "@/hooks/use-language";
 import { useTheme } from "@/hooks/use-theme";
 import { normalizeDigits } from "@/libs/digits";
 
 export const CODE_LENGTH = 6;
 
-/** Returns the code's digits from typed text, or from a pasted message that has other numbers too. */
-function parseCode(text: string): string {
-  const digitRuns = normalizeDigits(text).match(/\d+/g) ?? [];
-  return (
-    digitRuns.find((digits) => digits.length === CODE_LENGTH) ??
-    digitRuns.join("").slice(-CODE_LENGTH)
-  );
+/** Returns the digits of `text`. A pasted code, also inside a whole message, replaces `previousCode`. */
+function parseCode(text: string, previousCode: string): string {
+  const normalizedText = normalizeDigits(text);
+  const insertedText = normalizedText.startsWith(previousCode)
+    ? normalizedText.slice(previousCode.length)
+    : normalizedText;
+  const pastedCode = insertedText
+    .split(/\D/)
+    .find((digits) => digits.length === CODE_LENGTH);
+  return pastedCode ?? normalizedText.replace(/\D/g, "").slice(0, CODE_LENGTH);
 }
 
 type CodeInputProps = {
@@ -34,7 +38,7 @@ export function CodeInput({
 }: CodeInputProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { layoutDirection } = useServices();
+  const { isRtl } = useLanguage();
 
   function getBorderColor(index: number): string {
     if (disabled) return colors.fill;
@@ -44,13 +48,7 @@ export function CodeInput({
 
   return (
     <View>
-      <View
-        aria-hidden
-        style={[
-          styles.boxes,
-          layoutDirection.getCurrent() === "rtl" && styles.leftToRight,
-        ]}
-      >
+      <View aria-hidden style={[styles.boxes, isRtl && styles.leftToRight]}>
         {Array.from({ length: CODE_LENGTH }, (_, index) => (
           <View
             key={index}
@@ -62,7 +60,11 @@ export function CodeInput({
               },
             ]}
           >
-            <Text variant="promptTitle" maxFontSizeMultiplier={1.3} isCentered>
+            <Text
+              variant="promptTitle"
+              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              isCentered
+            >
               {code[index]}
             </Text>
           </View>
@@ -71,8 +73,8 @@ export function CodeInput({
       <TextInput
         aria-label={t("auth.codeLabel")}
         value={code}
-        onChangeText={(text) => onChange(parseCode(text))}
-        readOnly={disabled}
+        onChangeText={(text) => onChange(parseCode(text, code))}
+        editable={!disabled}
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"

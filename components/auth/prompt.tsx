@@ -1,10 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconCircle, type IconName } from "@/components/ui/icon";
 import { Logo } from "@/components/ui/logo";
 import { Screen, ScrollBody } from "@/components/ui/screen";
 import { Text } from "@/components/ui/text";
+
+/** Below this height, as with the keyboard open, the image makes room for the form. */
+const COMPACT_HEIGHT = 500;
 
 type PromptProps = {
   title: string;
@@ -23,17 +26,19 @@ export function Prompt({
   header,
   children,
 }: PromptProps): ReactElement {
+  const [isCompact, setIsCompact] = useState(false);
+  const image = icon ? <IconCircle name={icon} size={80} /> : <Logo />;
   return (
     <Screen background="sheet" header={header}>
-      <ScrollBody contentContainerStyle={styles.content}>
+      <ScrollBody
+        contentContainerStyle={styles.content}
+        onLayout={({ nativeEvent }) =>
+          setIsCompact(nativeEvent.layout.height < COMPACT_HEIGHT)
+        }
+      >
         <View style={styles.introduction}>
-          {icon ? <IconCircle name={icon} size={80} /> : <Logo />}
-          <Text
-            role="heading"
-            variant="promptTitle"
-            isCentered
-            style={styles.title}
-          >
+          {!isCompact && <View style={styles.image}>{image}</View>}
+          <Text role="heading" variant="promptTitle" isCentered>
             {title}
           </Text>
           <Text color="mutedText" isCentered>
@@ -55,5 +60,5 @@ const styles = StyleSheet.create({
     padding: 24,
   },
   introduction: { alignItems: "center", gap: 4, marginBottom: 12 },
-  title: { marginTop: 12 },
+  image: { marginBottom: 12 },
 });

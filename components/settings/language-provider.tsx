@@ -7,8 +7,9 @@ import {
   useState,
 } from "react";
 import { I18nextProvider } from "react-i18next";
+import { View } from "react-native";
 
-import { useDeviceLanguage } from "@/hooks/use-language";
+import { DIRECTIONS, useDeviceLanguage } from "@/hooks/use-language";
 import { useServices } from "@/hooks/use-services";
 import { useSettings } from "@/hooks/use-settings";
 import { createI18n, type Language } from "@/locales/i18n";
@@ -20,7 +21,14 @@ export function TranslationProvider({
   children,
 }: TranslationProviderProps): ReactElement {
   const i18n = useMemo(() => createI18n(language), [language]);
-  return <I18nextProvider i18n={i18n}>{children}</I18nextProvider>;
+  return (
+    <I18nextProvider i18n={i18n}>
+      {/* Mirrors the layout in Expo Go too, which ignores `layoutDirection.apply`. */}
+      <View style={{ flex: 1, direction: DIRECTIONS[language] }}>
+        {children}
+      </View>
+    </I18nextProvider>
+  );
 }
 
 /**
@@ -40,12 +48,10 @@ export function LanguageProvider({
   const [isDirectionApplied, setIsDirectionApplied] = useState(false);
 
   useEffect(() => {
-    void layoutDirection
-      .apply(language === "ar" ? "rtl" : "ltr")
-      .finally(() => {
-        setIsDirectionApplied(true);
-        SplashScreen.hide();
-      });
+    void layoutDirection.apply(DIRECTIONS[language]).finally(() => {
+      setIsDirectionApplied(true);
+      SplashScreen.hide();
+    });
   }, [language, layoutDirection]);
 
   return (

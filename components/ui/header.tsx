@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { MAX_BAR_FONT_SCALE } from "@/components/ui/typography";
 import { MIN_TARGET_SIZE } from "@/hooks/use-theme";
 
 /** Pops the current screen, or opens the Advances list when there is no history. */
@@ -40,12 +41,24 @@ export function Header({
       />
       <View style={styles.titles}>
         {title !== undefined && (
-          <Text role="heading" variant="headline" isCentered numberOfLines={2}>
+          <Text
+            role="heading"
+            variant="headline"
+            isCentered
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </Text>
         )}
         {subtitle !== undefined && (
-          <Text variant="detail" color="mutedText" isCentered numberOfLines={1}>
+          <Text
+            variant="detail"
+            color="mutedText"
+            isCentered
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         )}
@@ -62,7 +75,7 @@ const styles = StyleSheet.create({
     gap: 4,
     minHeight: 56,
     paddingHorizontal: 6,
-    paddingVertical: 4,
+    paddingVertical: 8,
   },
   titles: { flex: 1 },
   trailing: { minWidth: MIN_TARGET_SIZE },

@@ -37,7 +37,7 @@ export function Input({
         styles.input,
         // Unlike Text, TextInput does not swap left and right in a right-to-left layout.
         { color: colors.text, textAlign: isRtl ? "right" : "left" },
-        isLeftToRight && styles.leftToRight,
+        isLeftToRight && { direction: "ltr", writingDirection: "ltr" },
         props.multiline && styles.multiline,
         style,
       ]}
@@ -193,7 +193,6 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  leftToRight: { writingDirection: "ltr" },
   multiline: { minHeight: 84, textAlignVertical: "top" },
   errorRow: { flexDirection: "row", alignItems: "center", gap: 6 },
   shrink: { flexShrink: 1 },

@@ -41,6 +41,11 @@ export function Text({
         textStyle,
         { color: colors[color], writingDirection: direction },
         { textAlign: isCentered ? "center" : START_TEXT_ALIGN },
+        // A fixed line height does not shrink with the font, so the text could never fit.
+        props.adjustsFontSizeToFit && {
+          lineHeight: undefined,
+          includeFontPadding: false,
+        },
         style,
       ]}
       {...props}

@@ -21,6 +21,8 @@ const LINE_HEIGHT_RATIO = 1.5;
 /** The system text size enlarges text up to this factor, and no text beyond `MAX_FONT_SIZE`. */
 export const MAX_FONT_SCALE = 2;
 export const MAX_FONT_SIZE = 44;
+/** The limit for text in a bar of fixed width, such as a header or a segmented control. */
+export const MAX_BAR_FONT_SCALE = 1.3;
 
 /** On iOS, "auto" follows the device's language, while "left" means the layout's start edge. */
 export const START_TEXT_ALIGN: TextStyle["textAlign"] =
