@@ -5,6 +5,7 @@ import type {
   AdvanceAssignRequest,
   AdvanceUpdateRequest,
   EmployeeSaveRequest,
+  FinanceAdvance,
   FinanceExpense,
 } from "@/api/generated/types.gen";
 
@@ -14,6 +15,7 @@ export type EmployeeInput = EmployeeSaveRequest & { employeeNo: string };
 export type FinanceClient = {
   addEmployee: (employee: EmployeeInput) => Promise<void>;
   assignAdvance: (advance: AdvanceAssignRequest) => Promise<Advance>;
+  getAdvance: (advanceId: string) => Promise<FinanceAdvance>;
   updateAdvance: (
     advanceId: string,
     changes: AdvanceUpdateRequest,
@@ -46,6 +48,9 @@ export function createFinanceClient(
     },
     async assignAdvance(advance) {
       return (await httpClient.post("/advances", advance)).data;
+    },
+    async getAdvance(advanceId) {
+      return (await httpClient.get(`/advances/${advanceId}`)).data;
     },
     async updateAdvance(advanceId, changes) {
       await httpClient.patch(`/advances/${advanceId}`, changes);
