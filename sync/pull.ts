@@ -14,6 +14,8 @@ import type { Notice, SessionContext } from "./context";
 import { releaseFiles } from "./documents";
 import { hasDroppedChanges, mergeRecord, restoreExpense } from "./merge-record";
 
+const STORE_BATCH_SIZE = 250;
+
 type Changes = {
   expenses: Expense[];
   advances: Advance[];
@@ -72,22 +74,33 @@ async function storeExpenses(
   createUuid: () => string,
 ): Promise<{ changedCount: number; notices: Notice[] }> {
   // An expense that changed between two pages is in both.
-  const newestRecords = new Map(records.map((record) => [record.id, record]));
-  const states = await readExpenseStates(executor, [...newestRecords.keys()]);
-  const changedStates: ExpenseState[] = [];
+  const remainingRecords = [
+    ...new Map(records.map((record) => [record.id, record])).values(),
+  ];
   const notices: Notice[] = [];
+  let changedCount = 0;
 
-  for (const record of newestRecords.values()) {
-    const state = states.get(record.id);
-    const nextState = state
-      ? mergeRecord(state, record, createUuid)
-      : restoreExpense(record, createUuid);
-    if (nextState !== state) changedStates.push(nextState);
-    if (state && hasDroppedChanges(state, nextState))
-      notices.push({ code: "expense_locked", expenseId: record.id });
+  // Batches keep a first sync from blocking the UI and from building one huge parameter.
+  while (remainingRecords.length > 0) {
+    const batch = remainingRecords.splice(0, STORE_BATCH_SIZE);
+    const states = await readExpenseStates(
+      executor,
+      batch.map((record) => record.id),
+    );
+    const changedStates: ExpenseState[] = [];
+    for (const record of batch) {
+      const state = states.get(record.id);
+      const nextState = state
+        ? mergeRecord(state, record, createUuid)
+        : restoreExpense(record, createUuid);
+      if (nextState !== state) changedStates.push(nextState);
+      if (state && hasDroppedChanges(state, nextState))
+        notices.push({ code: "expense_locked", expenseId: record.id });
+    }
+    await writeExpenseStates(executor, changedStates);
+    changedCount += changedStates.length;
   }
-  await writeExpenseStates(executor, changedStates);
-  return { changedCount: changedStates.length, notices };
+  return { changedCount, notices };
 }
 
 /** Fetches what changed on the server, and stores it in one transaction. */

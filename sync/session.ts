@@ -114,25 +114,19 @@ export async function startSessionManager(
     };
     await database.write(deleteAllRows);
     session = undefined;
+    reportSession();
+    callbacks.onStatusChange({ lastSyncAt: null, isStale: false });
+    callbacks.onDataChange();
+
     await settingsStore.updateSettings(keptSettings);
     await files.deleteAll();
     // Last, so that the next launch finds the token and completes an interrupted wipe.
     await secureStore.deleteItem(TOKEN_KEY);
   }
 
-  function reportWipe(): void {
-    callbacks.onStatusChange({ lastSyncAt: null, isStale: false });
-    callbacks.onDataChange();
-  }
-
   async function signOut(): Promise<void> {
     revokeToken();
-    try {
-      await wipeData();
-    } finally {
-      reportSession();
-    }
-    reportWipe();
+    await wipeData().finally(reportSession);
   }
 
   async function signIn({
@@ -156,10 +150,7 @@ export async function startSessionManager(
     }
 
     revokeToken();
-    if (isOtherEmployee) {
-      await wipeData();
-      reportWipe();
-    }
+    if (isOtherEmployee) await wipeData();
     await secureStore.setItem(TOKEN_KEY, newToken);
     await database.write((executor) =>
       writeStoredValue(executor, "session", { employee, expiresAt }),

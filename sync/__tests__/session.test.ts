@@ -152,6 +152,16 @@ describe("sign-out", () => {
     expect(await listTablesWithRows(phone)).toEqual(["key_values"]);
   });
 
+  test("is reported before the files are deleted", async () => {
+    const { phone } = await createScenario();
+    jest
+      .spyOn(phone.files, "deleteAll")
+      .mockReturnValueOnce(new Promise(() => {}));
+    void phone.signOut();
+    await waitUntilIdle();
+    expect(phone.reported.session.status).toBe("signed_out");
+  });
+
   test("is completed on the next launch if the app is killed during it", async () => {
     const { phone } = await createUnsentReceipts();
     jest
