@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { useSetAtom } from "jotai";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Advance } from "@/api/generated/types.gen";
@@ -28,8 +28,21 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
   const setAdvanceFilter = useSetAtom(advanceFilterAtom);
   const acceptance = useAcceptTerms();
 
+  const [initialAdvance] = useState(advance);
+  const isNewlyAccepted =
+    initialAdvance.status === "pending_acceptance" &&
+    advance.status === "active";
+
+  // Follows the query, not the response: Advance detail reads the same query, and
+  // redirects back to this screen for as long as it says pending_acceptance.
+  useEffect(() => {
+    if (!isNewlyAccepted) return;
+    haptics.play("success");
+    setAdvanceFilter("active");
+    router.replace(`/advances/${advanceId}`);
+  }, [isNewlyAccepted, advanceId, haptics, setAdvanceFilter]);
+
   // Reading and agreeing are recorded per version, so new terms undo both.
-  const [initialVersion] = useState(termsVersion);
   const [readVersion, setReadVersion] = useState<number | null>(null);
   const [agreedVersion, setAgreedVersion] = useState<number | null>(null);
   const hasRead = readVersion === termsVersion;
@@ -45,11 +58,6 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
     acceptance.mutate(
       { advanceId, termsVersion },
       {
-        onSuccess() {
-          haptics.play("success");
-          setAdvanceFilter("active");
-          router.replace(`/advances/${advanceId}`);
-        },
         onError: () => haptics.play("error"),
       },
     );
@@ -79,7 +87,7 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
   }
 
   const footer = (advance.status === "pending_acceptance" ||
-    acceptance.isPending) && (
+    isNewlyAccepted) && (
     <>
       {renderNotice()}
       <Checkbox
@@ -105,7 +113,7 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
     >
       <TermsDocument
         key={termsVersion}
-        hasChanged={termsVersion !== initialVersion}
+        hasChanged={termsVersion !== initialAdvance.termsVersion}
         advance={advance}
         onEndVisible={() => setReadVersion(termsVersion)}
       />
