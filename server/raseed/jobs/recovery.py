@@ -6,6 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from celery import Celery, bootsteps
+from celery.worker.consumer import Consumer
 from sqlmodel import col, select
 
 from raseed.database import DATABASE_OUTAGE_ERRORS, SessionFactory
@@ -27,13 +28,13 @@ def create_recovery_step(session_factory: SessionFactory) -> type[bootsteps.Star
         requires = ("celery.worker.consumer.tasks:Tasks",)
         _timer_entry: Any = None
 
-        def start(self, parent: Any) -> None:
+        def start(self, parent: Consumer) -> None:
             _republish_jobs(parent.app, session_factory)
             self._timer_entry = parent.timer.call_repeatedly(
                 RECOVERY_INTERVAL_SECONDS, _republish_jobs, (parent.app, session_factory)
             )
 
-        def stop(self, parent: Any) -> None:
+        def stop(self, parent: Consumer) -> None:
             if self._timer_entry is not None:
                 self._timer_entry.cancel()
 

@@ -81,7 +81,7 @@ async def test_resubmission_clears_the_rejection(finance, employee, advance):
 
 
 async def test_one_of_two_simultaneous_submits_exceeds_the_balance(employee, advance):
-    drafts = [await employee.create_draft(advance) for _ in range(2)]
+    drafts = await asyncio.gather(*(employee.create_draft(advance) for _ in range(2)))
 
     responses = await asyncio.gather(
         *(employee.submit_expense(draft, totalMinor=60_000) for draft in drafts)
