@@ -9,7 +9,7 @@ from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN, is_from_united_states
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.text import fold_text
-from raseed.extraction.parsing.vocabulary import load_vocabulary
+from raseed.extraction.parsing.vocabulary.files import load_vocabulary
 
 WEIGHTS = {"printed": 2.0, "most_frequent": 0.8, "repeated": 1.5, "country": 3.4}
 OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")

@@ -7,7 +7,7 @@ from datetime import date
 from hijridate import Hijri
 
 from raseed.extraction.parsing.text import fold_text
-from raseed.extraction.parsing.vocabulary import load_vocabulary
+from raseed.extraction.parsing.vocabulary.files import load_vocabulary
 
 GREGORIAN_YEARS = range(2000, 2050)
 HIJRI_YEARS = range(1421, 1472)

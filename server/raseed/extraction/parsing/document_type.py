@@ -8,7 +8,7 @@ from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.roles import PAYMENT_ROLES, SUBTOTAL_ROLES, TAX_ROLES, TOTAL_ROLES
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, sum_weights
 from raseed.extraction.parsing.text import has_arabic_letters
-from raseed.extraction.parsing.vocabulary import PhraseSet, load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import PhraseSet, load_phrases
 
 WEIGHTS = {
     "invoice_title": 2.0,
@@ -42,7 +42,8 @@ def is_invoice(
     invoice_date: FieldValue[date] | None,
 ) -> bool:
     has_title = any(
-        is_invoice_title(cell.key) or INVOICE_NO_LABELS.starts(cell.key) for cell in layout.cells
+        is_invoice_title(cell.key) or INVOICE_NO_LABELS.is_prefix_of(cell.key)
+        for cell in layout.cells
     )
     roles = {amount.role for amount in amounts.items if amount.has_decimals}
     evidence = collect_evidence(

@@ -2,13 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Collection
-from datetime import date
+from datetime import UTC, date, datetime, timedelta
 
 from raseed.extraction.parsing.dates import DateMatch, find_dates
 from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.numbers import TIME_PATTERN
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
-from raseed.extraction.parsing.vocabulary import find_list_name
+from raseed.extraction.parsing.vocabulary.phrases import find_list_name
 
 WEIGHTS = {
     "einvoice": 3.0,
@@ -21,8 +21,10 @@ WEIGHTS = {
     "repeated": 1.0,
     "gregorian": 0.5,
     "conflicting_hijri": -2.0,
+    "in_future": -5.0,
     "part_of_code": -3.0,
 }
+MAX_POSTDATING = timedelta(days=31)
 LABEL_LISTS = ("invoice_date", "other_date", "date")
 
 
@@ -55,6 +57,7 @@ def find_invoice_date(
             conflicting_hijri=match.is_hijri
             and has_gregorian_date
             and value not in evidence_by_date,
+            in_future=value > datetime.now(UTC).date() + MAX_POSTDATING,
             part_of_code=label is None and match.text_before[-1:].isalpha(),
         )
         evidence_by_date[value] |= evidence

@@ -10,7 +10,7 @@ from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.text import count_digits
-from raseed.extraction.parsing.vocabulary import build_key, find_list_name, load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import build_key, find_list_name, load_phrases
 
 WEIGHTS = {
     "invoice_no": 4.0,
@@ -65,7 +65,9 @@ def _iterate_labelled_tokens(layout: Layout, cell: Cell) -> Iterator[tuple[str, 
             outer_labels = layout.find_labels(cell, "")[:1] if inline_key == "#" else []
             yield token, [*outer_labels, inline_key]
         elif count_digits(token) == count_digits(cell.text):
-            yield token, [*layout.find_labels(cell, ""), *layout.find_offset_labels(cell)]
+            has_row_label = bool(layout.find_preceding_labels(cell))
+            offset_labels = [] if has_row_label else layout.find_offset_labels(cell)
+            yield token, [*layout.find_labels(cell, ""), *offset_labels]
 
 
 def _is_identifier(token: str) -> bool:

@@ -9,7 +9,7 @@ from raseed.extraction.lines import TextLine
 from raseed.extraction.parsing.numbers import PERCENTAGE_PATTERN
 from raseed.extraction.parsing.rows import group_rows, measure_horizontal_overlap
 from raseed.extraction.parsing.text import count_digits, has_arabic_letters
-from raseed.extraction.parsing.vocabulary import build_key
+from raseed.extraction.parsing.vocabulary.phrases import build_key
 
 # Distances are in line heights.
 MAX_COLUMN_GAP = 2.5

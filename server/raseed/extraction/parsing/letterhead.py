@@ -6,11 +6,11 @@ from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.names import GENERIC_WORDS
 from raseed.extraction.parsing.region import US_ADDRESS_PATTERN
 from raseed.extraction.parsing.text import count_digits, count_letters
-from raseed.extraction.parsing.vocabulary import build_key, load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import build_key, load_phrases
 
 ADDRESS_WORDS = load_phrases("vendors", "address")
 ITEM_HEADINGS = load_phrases("vendors", "item_heading")
-HOUSE_OR_POSTAL_NUMBER_PATTERN = re.compile(r"^[0-9]{3,5},? |^[0-9]+[A-Z]?,| [0-9]{5}$")
+HOUSE_OR_POSTAL_NUMBER_PATTERN = re.compile(r"^[0-9]{3}|^[0-9]+[A-Z]?,| [0-9]{5}$")
 PRICE_PATTERN = re.compile(r"(?<![0-9.])[0-9]+[.,][0-9]{2}(?![0-9.,/-])")
 DOMAIN_PATTERN = re.compile(r"(?:@|www\.)([a-z0-9-]{3,})|\b([a-z0-9-]{3,})\.com\b")
 MAX_HEADER_ROW_COUNT = 14

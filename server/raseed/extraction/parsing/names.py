@@ -10,7 +10,8 @@ from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.parties import PARTY_QUALIFIERS, Party, parse_party_label
 from raseed.extraction.parsing.rows import has_same_style
 from raseed.extraction.parsing.text import count_digits, count_letters, has_arabic_letters
-from raseed.extraction.parsing.vocabulary import PhraseSet, build_key, load_phrases, load_vocabulary
+from raseed.extraction.parsing.vocabulary.files import load_vocabulary
+from raseed.extraction.parsing.vocabulary.phrases import PhraseSet, build_key, load_phrases
 
 LEGAL_FORMS = load_phrases("vendors", "legal_form")
 GENERIC_WORDS = load_phrases("vendors", "legal_form", "business_type", "conjunction")
@@ -79,7 +80,7 @@ def find_names(layout: Layout) -> list[Name]:
 def has_legal_form(text: str) -> bool:
     """A Latin legal form ends the name, which tells "Acme Co." from "Co. Reg." and "2 kg rice"."""
     key = build_key(CLOSED_PARENTHESES_PATTERN.sub("", _extract_name_text(text)))
-    return LEGAL_FORMS.occurs_in(key) if has_arabic_letters(key) else LEGAL_FORMS.ends(key)
+    return LEGAL_FORMS.occurs_in(key) if has_arabic_letters(key) else LEGAL_FORMS.is_suffix_of(key)
 
 
 def is_generic_name(name: Name) -> bool:
@@ -105,7 +106,12 @@ def _is_possible_name(text: str) -> bool:
     if count_letters(FIELD_LABELS.remove_from(key)) < MIN_LETTER_COUNT:
         return False
     is_other_text = NOT_NAMES.occurs_in(key) or DOCUMENT_TITLES.occurs_in(key)
-    return not is_other_text or (LEGAL_FORMS.ends(key) and "@" not in text)
+    is_business = (
+        GENERIC_WORDS.is_prefix_of(key)
+        if has_arabic_letters(key)
+        else LEGAL_FORMS.is_suffix_of(key)
+    )
+    return not is_other_text or (is_business and "@" not in text)
 
 
 def _is_continuation(layout: Layout, start: Name, name: Name) -> bool:
@@ -117,4 +123,6 @@ def _is_continuation(layout: Layout, start: Name, name: Name) -> bool:
     cells = (*start.cells, *name.cells)
     if all(layout.is_large(cell) and " " not in cell.text for cell in cells):  # A stacked logo.
         return True
-    return is_generic_name(name) and (LEGAL_FORMS.ends(name.key) or not LEGAL_FORMS.ends(start.key))
+    return is_generic_name(name) and (
+        LEGAL_FORMS.is_suffix_of(name.key) or not LEGAL_FORMS.is_suffix_of(start.key)
+    )

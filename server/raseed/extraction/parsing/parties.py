@@ -3,7 +3,7 @@
 from enum import Enum, auto
 
 from raseed.extraction.parsing.layout import Cell, Layout
-from raseed.extraction.parsing.vocabulary import build_key, load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import build_key, load_phrases
 
 
 class Party(Enum):

@@ -4,7 +4,7 @@ import re
 
 from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.scoring import collect_evidence, sum_weights
-from raseed.extraction.parsing.vocabulary import load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import load_phrases
 
 US_WEIGHTS = {"address": 3.0, "phone": 1.5, "dollar_sign": 1.0, "wording": 1.0, "foreign": -2.5}
 US_STATE_CODES = (

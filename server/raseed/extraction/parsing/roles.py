@@ -6,7 +6,8 @@ from enum import StrEnum, auto
 from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.numbers import AmountMatch
 from raseed.extraction.parsing.text import is_sentence
-from raseed.extraction.parsing.vocabulary import build_key, find_list_name, load_vocabulary
+from raseed.extraction.parsing.vocabulary.files import load_vocabulary
+from raseed.extraction.parsing.vocabulary.phrases import build_key, find_list_name
 
 
 class Role(StrEnum):

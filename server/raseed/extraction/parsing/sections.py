@@ -2,7 +2,7 @@
 
 from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.numbers import find_percentages
-from raseed.extraction.parsing.vocabulary import load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import load_phrases
 
 TAX_SUMMARY_HEADINGS = load_phrases("document", "tax_summary")
 TIP_WORDS = load_phrases("document", "tip")
@@ -17,7 +17,7 @@ def find_tax_summary_rows(layout: Layout) -> set[int]:
     return {
         row_index + offset
         for row_index, key in enumerate(layout.row_keys)
-        if TAX_SUMMARY_HEADINGS.starts(key)
+        if TAX_SUMMARY_HEADINGS.is_prefix_of(key)
         for offset in range(TAX_SUMMARY_ROW_COUNT + 1)
     }
 

@@ -26,7 +26,7 @@ from raseed.extraction.parsing.scoring import (
     sum_weights,
 )
 from raseed.extraction.parsing.text import count_digits, has_arabic_letters
-from raseed.extraction.parsing.vocabulary import build_key, load_phrases
+from raseed.extraction.parsing.vocabulary.phrases import build_key, load_phrases
 
 WEIGHTS = {
     "seller_label": 4.0,

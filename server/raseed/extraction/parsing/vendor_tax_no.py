@@ -10,7 +10,7 @@ from raseed.extraction.parsing.parties import LABELS_BY_PARTY, Party, find_block
 from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.text import count_digits
-from raseed.extraction.parsing.vocabulary import find_list_name
+from raseed.extraction.parsing.vocabulary.phrases import find_list_name
 
 WEIGHTS = {
     "label": 2.3,
@@ -30,7 +30,7 @@ TAX_NO_PATTERN = re.compile(
     rf"(?:\b(?:{COUNTRY_PREFIXES})[ -]?)?"
     r"(?:[0-9]{2,4}(?:[ ./-][0-9]{2,7})+|[0-9][0-9A-Z]+)\b"
 )
-MISREAD_SAUDI_PATTERN = re.compile(r"3[0-9]{12,16}|[0-9]{7,13}0003")
+MISREAD_SAUDI_PATTERN = re.compile(r"3[0-9]{9,16}|[0-9]{7,13}0003")
 DIGIT_COUNTS = range(7, 18)
 MAX_MISREAD_DIGIT_COUNT = 2
 
