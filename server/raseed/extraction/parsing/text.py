@@ -5,7 +5,7 @@ import unicodedata
 
 ARABIC_NUMBER_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--")
 LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "ـ'’")
-WORD_PATTERN = re.compile(r"[^\W\d_]+|#")
+WORD_PATTERN = re.compile(r"[ء-ي]+|[^\W\d_ء-ي]+|#")
 MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z]{3})1(?![0-9.,%])")
 LOWERCASE_WORD_PATTERN = re.compile(r"\b[a-z]{2,}\b")
 MIN_SENTENCE_WORD_COUNT = 6

@@ -141,6 +141,10 @@ class _TotalCandidates:
         return bool(base_row_indexes) and any(
             item.value == total
             and item.cell.row_index >= base_row_indexes[0]
-            and (is_rounded or item.role in (*TOTAL_ROLES, Role.PAYMENT))
+            and (
+                is_rounded
+                or total == self.max_taxed_value
+                or item.role in (*TOTAL_ROLES, Role.PAYMENT)
+            )
             for item in self.amounts
         )

@@ -30,8 +30,9 @@ from raseed.extraction.parsing.vocabulary.phrases import build_key, load_phrases
 
 WEIGHTS = {
     "seller_label": 4.0,
-    "legal_form": 3.2,
-    "legal_form_in_header": 1.5,
+    "legal_form": 2.3,
+    "legal_form_in_header": 2.4,
+    "legal_form_in_footer": 0.9,
     "business_type": 1.0,
     "in_header": 1.0,
     "at_top": 0.8,
@@ -51,8 +52,10 @@ WEIGHTS = {
     "unreliable_text": -2.0,
 }
 BUSINESS_TYPES = load_phrases("vendors", "business_type")
+FOOTER_ROW_COUNT = 6
 MIN_NUMBER_DIGIT_COUNT = 5
 MIN_RIVAL_SCORE = 2.4
+MAX_RIVAL_SIMILARITY = 70
 MIN_SAME_NAME_SIMILARITY = 85
 MIN_COMPARABLE_LENGTH = 3
 
@@ -84,9 +87,11 @@ def is_company_name(text: str, company_name: str | None) -> bool:
 def _collect_text_evidence(layout: Layout, name: Name) -> set[str]:
     cell = name.cells[0]
     words = name.text.split()
+    is_in_footer = name.row_index >= max(len(layout.rows) - FOOTER_ROW_COUNT, FOOTER_ROW_COUNT)
     return collect_evidence(
         seller_label=find_labelled_party(layout, cell) is Party.SELLER,
         legal_form=has_legal_form(name.text),
+        legal_form_in_footer=is_in_footer and has_legal_form(name.text),
         business_type=BUSINESS_TYPES.occurs_in(name.key),
         introduced=PREFIX_PATTERN.match(cell.text) is not None,
         buyer=find_block_party(layout, cell) is Party.BUYER,
@@ -160,4 +165,4 @@ def _is_rival(name: Name, best_name: Name) -> bool:
     if has_arabic_letters(name.text) != has_arabic_letters(best_name.text):
         return False
     similarity = fuzz.partial_ratio(_get_distinctive_part(name), _get_distinctive_part(best_name))
-    return similarity < MIN_SAME_NAME_SIMILARITY
+    return similarity <= MAX_RIVAL_SIMILARITY

@@ -17,6 +17,7 @@ MIN_ARABIC_WORD_SIMILARITY = 0.77
 MIN_ARABIC_PAIR_SIMILARITY = 0.69
 ARABIC_ARTICLE = "ال"
 ARABIC_PREFIX_PATTERN = re.compile("^(?:[وب]?ال|لل)(?=...)")
+CORRECTABLE_ARABIC_PATTERN = re.compile("[ء-ي]{3,}")
 SIMILAR_LETTER_GROUPS = ("بتثني", "جحخ", "دذ", "رزو", "سش", "صض", "طظ", "عغفق")
 SHAPE_BY_LETTER = {letter: group[0] for group in SIMILAR_LETTER_GROUPS for letter in group}
 CACHE_SIZE = 8192
@@ -78,7 +79,7 @@ def _correct_word(word: str) -> str:
 @lru_cache(maxsize=CACHE_SIZE)
 def _correct_pair(*words: str) -> tuple[str, ...]:
     is_known = all(remove_article(word) in ARABIC_STEMS for word in words)
-    if is_known or not all(map(has_arabic_letters, words)):
+    if is_known or not all(map(CORRECTABLE_ARABIC_PATTERN.fullmatch, words)):
         return words
     pair = _find_nearest(" ".join(words), SHAPES_BY_ARABIC_PAIR, MIN_ARABIC_PAIR_SIMILARITY)
     return tuple(pair.split())
