@@ -3,7 +3,7 @@
 from typing import Any
 
 from psycopg.conninfo import conninfo_to_dict
-from sqlalchemy import NullPool, exc
+from sqlalchemy import CursorResult, Executable, NullPool, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
@@ -32,6 +32,14 @@ def create_unpooled_engine(settings: DatabaseSettings) -> AsyncEngine:
 
 def create_session_factory(engine: AsyncEngine) -> SessionFactory:
     return async_sessionmaker(engine, class_=AsyncSession, expire_on_commit=False)
+
+
+async def execute_statement(
+    session: AsyncSession, statement: Executable, /, **parameters: object
+) -> CursorResult[Any]:
+    """Execute in the session's transaction, without the ORM's identity map and unit of work."""
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
 
 
 def _create_engine(settings: DatabaseSettings, pool_options: dict[str, Any]) -> AsyncEngine:

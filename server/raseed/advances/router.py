@@ -11,10 +11,10 @@ router = APIRouter(tags=["Advances"], responses=declare_errors(ErrorCode.UNAUTHO
 
 @router.get("/advances", summary="List the employee's advances")
 async def list_advances(
-    employee: EmployeeDep, session: SessionDep, since: SinceCursor = None
+    employee: EmployeeDep, resources: ResourcesDep, since: SinceCursor = None
 ) -> list[schemas.Advance]:
     """Returns those whose `updatedAt` is after `since`, in ascending order of `updatedAt`."""
-    return await service.list_advances(session, employee.id, since)
+    return await service.list_advances(resources, employee.id, since)
 
 
 @router.post(

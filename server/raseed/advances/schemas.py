@@ -2,7 +2,6 @@ from uuid import UUID
 
 from pydantic import Field, StrictInt
 
-from raseed import models
 from raseed.models import AdvanceStatus
 from raseed.schemas import Schema, Timestamp
 
@@ -28,9 +27,3 @@ class Advance(Schema):
 
 class AcceptTermsRequest(Schema):
     terms_version: StrictInt
-
-
-def build_advance(advance: models.Advance, approved_minor: int, pending_minor: int) -> Advance:
-    return Advance(
-        **advance.model_dump(), approved_minor=approved_minor, pending_minor=pending_minor
-    )

@@ -12,7 +12,8 @@ from raseed.advances.balances import APPROVED_MINOR, PENDING_MINOR
 from raseed.audit.schemas import AuditAction
 from raseed.audit.service import Actor, record_audit_event
 from raseed.auth.sessions import AuthenticatedEmployee
-from raseed.changes import INITIAL_CURSOR, commit_change, lock_employee
+from raseed.changes import commit_change, fetch_changed_rows, lock_employee
+from raseed.database import execute_statement
 from raseed.errors import ApiError, ErrorCode, NotFoundError
 from raseed.models import Advance, AdvanceStatus
 from raseed.resources import Resources
@@ -34,21 +35,19 @@ class AdvanceNotActiveError(ApiError):
 
 
 async def list_advances(
-    session: AsyncSession, employee_id: UUID, since: datetime | None
+    resources: Resources, employee_id: UUID, since: datetime | None
 ) -> list[schemas.Advance]:
-    connection = await session.connection()
-    result = await connection.execute(
-        _SELECT_CHANGED_ADVANCES, {"employee_id": employee_id, "since": since or INITIAL_CURSOR}
+    rows = await fetch_changed_rows(
+        resources.autocommit_engine, _SELECT_CHANGED_ADVANCES, employee_id, since
     )
-    return [schemas.Advance(**row) for row in result.mappings()]
+    return [schemas.Advance(**row) for row in rows]
 
 
 async def get_own_advance(
     session: AsyncSession, employee_id: UUID, advance_id: UUID
 ) -> schemas.Advance:
-    connection = await session.connection()
-    result = await connection.execute(
-        _SELECT_OWN_ADVANCE, {"employee_id": employee_id, "advance_id": advance_id}
+    result = await execute_statement(
+        session, _SELECT_OWN_ADVANCE, employee_id=employee_id, advance_id=advance_id
     )
     row = result.mappings().first()
     if row is None:
@@ -69,8 +68,7 @@ async def update_advance_columns(
     session: AsyncSession, advance: schemas.Advance, **values: object
 ) -> schemas.Advance:
     """Write `values` to the advance's row, and return a copy of `advance` that has them."""
-    connection = await session.connection()
-    await connection.execute(_UPDATE_ADVANCE, {"advance_id": advance.id, **values})
+    await execute_statement(session, _UPDATE_ADVANCE, advance_id=advance.id, **values)
     return advance.model_copy(update=values)
 
 

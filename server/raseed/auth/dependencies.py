@@ -2,12 +2,12 @@
 
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from raseed.auth.api_keys import authenticate_api_key
 from raseed.auth.sessions import AuthenticatedEmployee, authenticate_token
-from raseed.dependencies import ResourcesDep
+from raseed.dependencies import ResourcesDep, get_resources
 from raseed.errors import UnauthorizedError
 
 _session_token_scheme = HTTPBearer(
@@ -19,12 +19,12 @@ _finance_key_scheme = HTTPBearer(
 
 
 async def require_employee(
-    resources: ResourcesDep,
+    request: Request,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(_session_token_scheme)],
 ) -> AuthenticatedEmployee:
     if bearer is None:
         raise UnauthorizedError
-    return await authenticate_token(resources, bearer.credentials)
+    return await authenticate_token(await get_resources(request), bearer.credentials)
 
 
 async def require_finance_key(

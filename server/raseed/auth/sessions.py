@@ -2,9 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 from sqlalchemy import bindparam, delete
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -18,6 +20,7 @@ from raseed.settings import Settings
 
 SESSION_LIFETIME = timedelta(days=30)
 TOKEN_ALGORITHM = "HS256"
+TOKEN_CACHE_SIZE = 10_000
 
 _SELECT_SESSION_OWNER = (
     select(Employee.id, Employee.employee_no)
@@ -63,21 +66,11 @@ async def end_session(
 
 def encode_token(settings: Settings, employee_session: EmployeeSession) -> str:
     claims = {"sid": str(employee_session.id), "exp": employee_session.expires_at}
-    return jwt.encode(claims, _get_signing_key(settings))
+    return jwt.encode(claims, _get_signing_key(settings.secret_key))
 
 
 async def authenticate_token(resources: Resources, token: str) -> AuthenticatedEmployee:
-    try:
-        claims = jwt.decode(
-            token,
-            _get_signing_key(resources.settings),
-            # The row's `expires_at` decides, against the injected clock.
-            options={"require": ["sid"], "verify_exp": False},
-        )
-    except jwt.InvalidTokenError:
-        raise UnauthorizedError from None
-
-    session_id = UUID(claims["sid"])
+    session_id = _decode_session_id(token, resources.settings.secret_key)
     async with resources.autocommit_engine.connect() as connection:
         result = await connection.execute(
             _SELECT_SESSION_OWNER, {"session_id": session_id, "now": resources.clock()}
@@ -88,5 +81,17 @@ async def authenticate_token(resources: Resources, token: str) -> AuthenticatedE
     return AuthenticatedEmployee(owner.id, owner.employee_no, session_id)
 
 
-def _get_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.from_secret(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+@lru_cache(maxsize=TOKEN_CACHE_SIZE)
+def _decode_session_id(token: str, secret_key: SecretStr) -> UUID:
+    """Verify the signature. The result is safe to cache: the row decides expiry and revocation."""
+    try:
+        claims = jwt.decode(
+            token, _get_signing_key(secret_key), options={"require": ["sid"], "verify_exp": False}
+        )
+    except jwt.InvalidTokenError:
+        raise UnauthorizedError from None
+    return UUID(claims["sid"])
+
+
+def _get_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key.get_secret_value(), TOKEN_ALGORITHM)

@@ -3,6 +3,7 @@
 import hmac
 import logging
 import secrets
+from dataclasses import dataclass
 from datetime import datetime, timedelta
 
 from sqlalchemy import update
@@ -29,6 +30,13 @@ MAX_CODES_PER_DAY = 20
 logger = logging.getLogger(__name__)
 
 
+@dataclass(frozen=True)
+class Account:
+    identifier: Identifier
+    employee: Employee
+    state: SignInState
+
+
 class InvalidCodeError(ApiError):
     def __init__(self) -> None:
         super().__init__(ErrorCode.INVALID_CODE, "The code is wrong, expired or already used.")
@@ -42,11 +50,10 @@ class NotEmployeeError(ApiError):
 async def send_code(
     session: AsyncSession, resources: Resources, request: schemas.SignInCodeRequest
 ) -> schemas.SignInCodeDelivery:
-    identifier = parse_identifier(request.identifier, resources.settings.phone_region)
-    if identifier is None or (employee := await _lock_account(session, identifier)) is None:
+    account = await _lock_account(session, resources.settings, request.identifier)
+    if account is None:
         raise NotEmployeeError
-    now = resources.clock()
-    state = await session.get(SignInState, employee.id) or SignInState(employee_id=employee.id)
+    employee, state, now = account.employee, account.state, resources.clock()
     _check_not_locked(state, now)
     _check_resend_delay(state, now)
     _count_daily_code(state, resources.settings, now)
@@ -61,7 +68,7 @@ async def send_code(
 
     try:
         channel = await resources.notifier.send_sign_in_code(
-            employee, code, prefers_sms=identifier.kind == "phone"
+            employee, code, prefers_sms=account.identifier.kind == "phone"
         )
     except DeliveryError as error:
         logger.error("Cannot deliver a sign-in code to employee %s: %s", employee.id, error)
@@ -80,11 +87,10 @@ async def send_code(
 async def verify_code(
     session: AsyncSession, resources: Resources, request: schemas.VerifyCodeRequest
 ) -> schemas.Session:
-    identifier = parse_identifier(request.identifier, resources.settings.phone_region)
-    if identifier is None or (employee := await _lock_account(session, identifier)) is None:
+    account = await _lock_account(session, resources.settings, request.identifier)
+    if account is None:
         raise InvalidCodeError
-    now = resources.clock()
-    state = await session.get(SignInState, employee.id) or SignInState(employee_id=employee.id)
+    employee, state, now = account.employee, account.state, resources.clock()
     _check_not_locked(state, now)
     if not state.code_hash or not state.code_sent_at or now >= state.code_sent_at + CODE_LIFETIME:
         raise InvalidCodeError
@@ -110,15 +116,24 @@ async def verify_code(
     )
 
 
-async def _lock_account(session: AsyncSession, identifier: Identifier) -> Employee | None:
+async def _lock_account(
+    session: AsyncSession, settings: Settings, identifier_text: str
+) -> Account | None:
     """Find the active employee. The row lock also guards the employee's `SignInState`."""
+    identifier = parse_identifier(identifier_text, settings.phone_region)
+    if identifier is None:
+        return None
     column = Employee.email if identifier.kind == "email" else Employee.phone
     result = await session.exec(
         select(Employee)
         .where(column == identifier.value, Employee.is_active)
         .with_for_update(key_share=True)
     )
-    return result.first()
+    employee = result.first()
+    if employee is None:
+        return None
+    state = await session.get(SignInState, employee.id) or SignInState(employee_id=employee.id)
+    return Account(identifier, employee, state)
 
 
 def _check_not_locked(state: SignInState, now: datetime) -> None:

@@ -19,13 +19,13 @@ _EDIT_ERROR_CODES = (
 
 @router.get("/expenses", summary="List the employee's expenses")
 async def list_expenses(
-    employee: EmployeeDep, session: SessionDep, since: SinceCursor = None
+    employee: EmployeeDep, resources: ResourcesDep, since: SinceCursor = None
 ) -> list[schemas.Expense]:
     """Returns up to 500 whose `updatedAt` is after `since`, ascending, deleted ones included.
 
     Repeat with the last `updatedAt` until a page is shorter.
     """
-    return await service.list_expenses(session, employee.id, since)
+    return await service.list_expenses(resources, employee.id, since)
 
 
 @router.post(

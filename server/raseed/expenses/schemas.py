@@ -4,9 +4,8 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field
 
-from raseed import models
 from raseed.advances.schemas import Advance
-from raseed.documents.schemas import Document, build_document
+from raseed.documents.schemas import Document
 from raseed.extraction.result import MAX_IDENTIFIER_LENGTH, MAX_VENDOR_NAME_LENGTH, ExtractionResult
 from raseed.models import Category, ExpenseStatus, ExtractionErrorCode
 from raseed.schemas import (
@@ -86,16 +85,3 @@ class ExpenseSubmitRequest(ExpenseSaveRequest):
 class SubmitResult(Schema):
     expense: Expense
     advance: Advance
-
-
-def build_extraction(expense: models.Expense) -> Extraction | None:
-    return Extraction(**expense.extraction, expense_id=expense.id) if expense.extraction else None
-
-
-def build_expense(expense: models.Expense, document: models.Document) -> Expense:
-    return Expense(
-        **expense.model_dump(exclude={"extraction"}),
-        document_id=document.id,
-        document=build_document(document),
-        extraction=build_extraction(expense),
-    )

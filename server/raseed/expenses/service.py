@@ -1,10 +1,11 @@
 """Listing, saving and deleting an employee's own expenses."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, delete
-from sqlmodel import col, select
+from sqlalchemy import RowMapping, Select, bindparam, delete, select, update
+from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from raseed.advances.schemas import Advance
@@ -12,7 +13,8 @@ from raseed.advances.service import get_active_advance
 from raseed.audit.schemas import AuditAction
 from raseed.audit.service import Actor, record_audit_event
 from raseed.auth.sessions import AuthenticatedEmployee
-from raseed.changes import INITIAL_CURSOR, commit_change, lock_employee
+from raseed.changes import commit_change, fetch_changed_rows, lock_employee
+from raseed.database import execute_statement
 from raseed.documents.storage import delete_files
 from raseed.errors import ApiError, ErrorCode, NotFoundError
 from raseed.expenses import schemas
@@ -22,9 +24,17 @@ from raseed.resources import Resources
 
 EXPENSE_PAGE_SIZE = 500
 
-_SELECT_OWN_EXPENSES = (
-    select(Expense, Document)
-    .join(Document)
+# Every pull and submit runs these, so they are built once and read as rows, without the ORM.
+_SELECT_OWN_EXPENSES: Select[*tuple[Any, ...]] = (
+    select(
+        Expense,
+        col(Document.id).label("document_id"),
+        col(Document.mime_type),
+        col(Document.size_bytes),
+        col(Document.storage_key),
+        col(Document.pages),
+    )
+    .join_from(Expense, Document)
     .where(col(Expense.employee_id) == bindparam("employee_id"))
 )
 _SELECT_OWN_EXPENSE = _SELECT_OWN_EXPENSES.where(col(Expense.id) == bindparam("expense_id"))
@@ -33,46 +43,54 @@ _SELECT_CHANGED_EXPENSES = (
     .order_by(col(Expense.updated_at))
     .limit(EXPENSE_PAGE_SIZE)
 )
+_UPDATE_EXPENSE = update(Expense).where(col(Expense.id) == bindparam("expense_id"))
 
 
 async def list_expenses(
-    session: AsyncSession, employee_id: UUID, since: datetime | None
+    resources: Resources, employee_id: UUID, since: datetime | None
 ) -> list[schemas.Expense]:
-    rows = await session.exec(
-        _SELECT_CHANGED_EXPENSES,
-        params={"employee_id": employee_id, "since": since or INITIAL_CURSOR},
+    rows = await fetch_changed_rows(
+        resources.autocommit_engine, _SELECT_CHANGED_EXPENSES, employee_id, since
     )
-    return [schemas.build_expense(expense, document) for expense, document in rows]
+    return [_convert_row(row) for row in rows]
 
 
 async def get_own_expense(
     session: AsyncSession, employee_id: UUID, expense_id: UUID
-) -> tuple[Expense, Document]:
-    """Return the expense, even a deleted one, and its document."""
-    result = await session.exec(
-        _SELECT_OWN_EXPENSE, params={"employee_id": employee_id, "expense_id": expense_id}
+) -> schemas.Expense:
+    """Return the expense, even a deleted one."""
+    result = await execute_statement(
+        session, _SELECT_OWN_EXPENSE, employee_id=employee_id, expense_id=expense_id
     )
-    row = result.first()
+    row = result.mappings().first()
     if row is None:
         raise NotFoundError("Expense")
-    return row
+    return _convert_row(row)
 
 
-def check_not_deleted(expense: Expense) -> None:
+async def update_expense_columns(
+    session: AsyncSession, expense: schemas.Expense, **values: object
+) -> schemas.Expense:
+    """Write `values` to the expense's row, and return a copy of `expense` that has them."""
+    await execute_statement(session, _UPDATE_EXPENSE, expense_id=expense.id, **values)
+    return expense.model_copy(update=values)
+
+
+def check_not_deleted(expense: schemas.Expense | Expense) -> None:
     if expense.deleted_at is not None:
         raise ApiError(ErrorCode.EXPENSE_DELETED, "The expense was deleted.")
 
 
-def check_not_locked(expense: Expense) -> None:
+def check_not_locked(expense: schemas.Expense) -> None:
     if expense.status in (ExpenseStatus.SUBMITTED, ExpenseStatus.APPROVED):
         raise ApiError(ErrorCode.EXPENSE_LOCKED, f"The expense is already {expense.status}.")
 
 
 def find_edited_fields(
-    expense: Expense, advance: Advance, request: schemas.ExpenseSaveRequest
+    expense: schemas.Expense, advance: Advance, request: schemas.ExpenseSaveRequest
 ) -> list[str]:
     prefilled_fields = get_prefilled_fields(
-        schemas.build_extraction(expense),
+        expense.extraction,
         currency=advance.currency,
         currency_exponent=advance.currency_exponent,
     )
@@ -87,20 +105,21 @@ async def save_expense(
     request: schemas.ExpenseSaveRequest,
 ) -> schemas.Expense:
     changed_at = await lock_employee(session, employee_id)
-    expense, document = await get_own_expense(session, employee_id, expense_id)
+    expense = await get_own_expense(session, employee_id, expense_id)
     check_not_deleted(expense)
     check_not_locked(expense)
     advance = await get_active_advance(session, employee_id, request.advance_id)
 
     # In a draft, a null field still shows its prefilled value, so it is not an edit.
     set_fields = request.model_dump(exclude_none=True)
-    expense.edited_fields = [
+    edited_fields = [
         name for name in find_edited_fields(expense, advance, request) if name in set_fields
     ]
-    expense.sqlmodel_update(request.model_dump(by_alias=False))
-    expense.updated_at = changed_at
+    expense = await update_expense_columns(
+        session, expense, **dict(request), edited_fields=edited_fields, updated_at=changed_at
+    )
     await commit_change(session, resources.publisher, employee_id)
-    return schemas.build_expense(expense, document)
+    return expense
 
 
 async def delete_expense(
@@ -108,12 +127,12 @@ async def delete_expense(
 ) -> None:
     """Keep the row as a tombstone, which other phones pull and no replay overwrites."""
     changed_at = await lock_employee(session, employee.id)
-    expense, document = await get_own_expense(session, employee.id, expense_id)
+    expense = await get_own_expense(session, employee.id, expense_id)
     check_not_locked(expense)
 
     if expense.deleted_at is None:
-        expense.deleted_at = resources.clock()
-        expense.updated_at = changed_at
+        now = resources.clock()
+        await update_expense_columns(session, expense, deleted_at=now, updated_at=changed_at)
         await session.exec(delete(ExtractionJob).where(col(ExtractionJob.expense_id) == expense.id))
         if expense.submission_id is not None:
             submission = await session.get_one(Submission, (expense.id, expense.submission_id))
@@ -123,11 +142,19 @@ async def delete_expense(
                 expense_id=expense.id,
                 actor=Actor.from_employee(employee),
                 action=AuditAction.EXPENSE_DELETED,
-                occurred_at=expense.deleted_at,
+                occurred_at=now,
                 before={"status": submission.status, "totalMinor": submission.total_minor},
             )
     await commit_change(session, resources.publisher, employee.id)
 
     # Finance keeps access to the file of anything that was submitted.
     if expense.submission_id is None:
-        await delete_files(resources.settings, document.storage_key)
+        await delete_files(resources.settings, expense.document.storage_key)
+
+
+def _convert_row(row: RowMapping) -> schemas.Expense:
+    fields = dict(row, expense_id=row["id"])
+    fields["document"] = {**fields, "id": row["document_id"]}
+    if row["extraction"]:
+        fields["extraction"] = {**row["extraction"], "expense_id": row["id"]}
+    return schemas.Expense.model_validate(fields)

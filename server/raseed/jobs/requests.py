@@ -10,8 +10,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from raseed.changes import commit_change, lock_employee
 from raseed.errors import ApiError, ErrorCode
 from raseed.events.publisher import ChangePublisher
-from raseed.expenses.schemas import Extraction, build_extraction
-from raseed.expenses.service import check_not_deleted, get_own_expense
+from raseed.expenses.schemas import Extraction
+from raseed.expenses.service import check_not_deleted, get_own_expense, update_expense_columns
 from raseed.jobs.leases import IS_UNLEASED
 from raseed.jobs.waiting import wait_for_event
 from raseed.models import ExtractionErrorCode, ExtractionJob
@@ -59,7 +59,7 @@ async def _ensure_job(
 ) -> None:
     """Create the job, unless it exists or the expense has an outcome that would only repeat."""
     changed_at = await lock_employee(session, employee_id)
-    expense, _ = await get_own_expense(session, employee_id, expense_id)
+    expense = await get_own_expense(session, employee_id, expense_id)
     check_not_deleted(expense)
     has_failed = expense.extraction_error == ExtractionErrorCode.EXTRACTION_FAILED
     if expense.extraction or (expense.extraction_error and not has_failed):
@@ -71,8 +71,7 @@ async def _ensure_job(
         .on_conflict_do_nothing()
     )
     if has_failed:
-        expense.extraction_error = None
-        expense.updated_at = changed_at
+        await update_expense_columns(session, expense, extraction_error=None, updated_at=changed_at)
         await commit_change(session, publisher, employee_id)
     else:
         await session.commit()
@@ -81,11 +80,11 @@ async def _ensure_job(
 async def _get_outcome(
     session: AsyncSession, employee_id: UUID, expense_id: UUID
 ) -> Extraction | None:
-    expense, _ = await get_own_expense(session, employee_id, expense_id)
+    expense = await get_own_expense(session, employee_id, expense_id)
     check_not_deleted(expense)
     if error_code := expense.extraction_error:
         raise ApiError(ErrorCode(error_code), _ERROR_MESSAGES[error_code])
-    return build_extraction(expense)
+    return expense.extraction
 
 
 async def _find_unleased_job(session: AsyncSession, expense_id: UUID) -> ExtractionJob | None:
