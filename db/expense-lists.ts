@@ -36,7 +36,6 @@ export type QueueCounts = {
   /** Excludes failed expenses. */
   unsentCount: number;
   failedCount: number;
-  readyCount: number;
 };
 
 /** Returns the expenses that contain every word of `searchText`, by group, newest first. */
@@ -136,7 +135,6 @@ export async function countQueue(
     unsentCount: rows.filter((row) => row.isUnsent && row.status !== "failed")
       .length,
     failedCount: rows.filter((row) => row.status === "failed").length,
-    readyCount: rows.filter((row) => row.status === "review").length,
   };
 }
 

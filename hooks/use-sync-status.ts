@@ -14,7 +14,6 @@ export const syncStatusAtom = atom<SyncStatus>({
 export const lastNoticeAtom = atom<Notice | null>(null);
 
 const isOnlineAtom = atom((get) => get(syncStatusAtom).isOnline);
-const hasSyncedAtom = atom((get) => get(syncStatusAtom).lastSyncAt !== null);
 
 /** Renders its component after every pull, so a component with a list must not call it. */
 export function useSyncStatus(): SyncStatus {
@@ -23,11 +22,6 @@ export function useSyncStatus(): SyncStatus {
 
 export function useIsOnline(): boolean {
   return useAtomValue(isOnlineAtom);
-}
-
-/** Whether the first pull of this employee has finished. */
-export function useHasSynced(): boolean {
-  return useAtomValue(hasSyncedAtom);
 }
 
 export function useRefresh(): { isRefreshing: boolean; refresh: () => void } {

@@ -105,7 +105,7 @@ test("category totals sum approved, submitted and queued expenses, largest first
   ]);
 });
 
-test("queue counts tell unsent, failed and ready receipts apart", async () => {
+test("queue counts tell unsent and failed receipts apart", async () => {
   const { phone, advanceId, readDatabase } = await createHistory([
     {},
     { status: "approved" },
@@ -117,7 +117,6 @@ test("queue counts tell unsent, failed and ready receipts apart", async () => {
     totalCount: 3,
     unsentCount: 1,
     failedCount: 1,
-    readyCount: 1,
   });
 });
 

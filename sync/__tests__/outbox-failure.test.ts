@@ -162,7 +162,8 @@ test("Retry all sends every failed receipt", async () => {
   await phone.retryAllExpenses();
   expect(await phone.engine.readDatabase(countQueue)).toMatchObject({
     failedCount: 0,
-    readyCount: 2,
+    unsentCount: 0,
+    totalCount: 2,
   });
 });
 
