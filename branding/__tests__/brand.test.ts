@@ -1,4 +1,5 @@
 import exampleBrand from "@/dev/example-brand/brand.json";
+import { getContrastRatio } from "@/dev/testing/contrast";
 import { PALETTES } from "@/hooks/use-theme";
 
 import { brand } from "../brand";
@@ -6,22 +7,6 @@ import { brand } from "../brand";
 jest.mock("react-native", () => ({}));
 
 const MINIMUM_CONTRAST_RATIO = 4.5;
-
-/** The relative luminance of a #RRGGBB color, as WCAG 2 defines it. */
-function getLuminance(color) {
-  const [red, green, blue] = color
-    .match(/\w\w/g)
-    .map((digits) => parseInt(digits, 16) / 255)
-    .map((value) =>
-      value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4,
-    );
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrastRatio(...colors) {
-  const luminances = colors.map(getLuminance);
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
 
 describe.each([
   ["branding/", "light", brand],

@@ -7,8 +7,14 @@ configure({ asyncUtilTimeout: 20_000 });
 jest.mock("react-native-worklets", () =>
   jest.requireActual("react-native-worklets/src/mock"),
 );
+// Reanimated's mock, which expo-router's test library also installs, lacks a
+// hook that sonner-native calls.
+jest.mock("react-native-reanimated/mock", () => ({
+  ...jest.requireActual("react-native-reanimated/mock"),
+  useReducedMotion: () => true,
+}));
 jest.mock("react-native-reanimated", () =>
-  jest.requireActual("react-native-reanimated/mock"),
+  jest.requireMock("react-native-reanimated/mock"),
 );
 jest.mock(
   "react-native-safe-area-context",

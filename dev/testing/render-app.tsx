@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { renderRouter } from "expo-router/testing-library";
+import { toast } from "sonner-native";
 
 import { AppProviders } from "@/components/app-providers";
 import { AppLock } from "@/components/auth/app-lock";
@@ -27,6 +28,8 @@ export function startApp(
   services: FakeServices,
   initialUrl = "/",
 ): ReturnType<typeof renderRouter> {
+  // The toast store is module state, which outlives the previous launch.
+  toast.dismiss();
   const allServices = {
     ...services,
     DatePicker: FakeDatePicker,
