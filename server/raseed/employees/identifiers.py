@@ -42,6 +42,9 @@ def normalize_email(text: str) -> str | None:
         address = match[1]
     # Phone keyboards insert a space after a period or a completed word.
     address = re.sub(r" ?([@.]) ?", r"\1", address.removeprefix("mailto:").strip())
+    if "=?" in address:
+        # In a mail header this would be decoded as an encoded word, changing the recipient.
+        return None
     try:
         validated_email = email_validator.validate_email(
             address, check_deliverability=False, allow_smtputf8=False
@@ -65,13 +68,13 @@ def normalize_phone(text: str, phone_region: str) -> str | None:
     if not PHONE_DIGITS_PATTERN.fullmatch(digits):
         return None
 
-    number = _parse_possible_number(digits, phone_region)
-    if number is None or not phonenumbers.is_valid_number(number):
-        international_number = _parse_possible_number(f"+{digits.removeprefix('00')}", phone_region)
-        if international_number and phonenumbers.is_valid_number(international_number):
+    number = _parse_number(digits, phone_region)
+    if not phonenumbers.is_valid_number(number):
+        international_number = _parse_number(f"+{digits.removeprefix('00')}", phone_region)
+        if phonenumbers.is_valid_number(international_number):
             number = international_number
-    if number is None:
-        return None
+        elif not _has_mobile_length(number):
+            return None
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.E164)
 
 
@@ -84,11 +87,17 @@ def parse_identifier(text: str, phone_region: str) -> Identifier | None:
     return None
 
 
-def _parse_possible_number(digits: str, phone_region: str) -> phonenumbers.PhoneNumber | None:
-    # Only the length is checked: operators open new ranges before the library's data lists them.
+def _parse_number(digits: str, phone_region: str) -> phonenumbers.PhoneNumber:
+    """Return the parsed number, or an empty and therefore invalid one."""
     try:
-        number = phonenumbers.parse(digits, phone_region)
+        return phonenumbers.parse(digits, phone_region)
     except phonenumbers.NumberParseException:
-        return None
-    result = phonenumbers.is_possible_number_with_reason(number)
-    return number if result == phonenumbers.ValidationResult.IS_POSSIBLE else None
+        return phonenumbers.PhoneNumber(country_code=0, national_number=0)
+
+
+def _has_mobile_length(number: phonenumbers.PhoneNumber) -> bool:
+    """Operators open new ranges before the library's data lists them as valid."""
+    result = phonenumbers.is_possible_number_for_type_with_reason(
+        number, phonenumbers.PhoneNumberType.MOBILE
+    )
+    return result == phonenumbers.ValidationResult.IS_POSSIBLE

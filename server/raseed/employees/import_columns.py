@@ -40,7 +40,7 @@ INACTIVE_WORDS = (
     "no|n|false|0|inactive|terminated|resigned|"
     "لا|غير نشط|غير نشطة|غير فعال|غير مفعل|خطأ|موقوف|مستقيل|منتهي"
 )
-TOTAL_ROW_WORDS = "total|grand total|count|الإجمالي|إجمالي|المجموع|العدد"
+TOTAL_ROW_WORDS = "total|totals|subtotal|grand|count|الإجمالي|إجمالي|المجموع|العدد|عدد"
 
 ARABIC_LETTER_VARIANTS = str.maketrans({"ى": "ي", "ة": "ه", "ـ": None})
 
@@ -61,7 +61,7 @@ ACTIVE_VALUES = {
     **dict.fromkeys(_fold_words(INACTIVE_WORDS), False),
 }
 MISSING_VALUES = frozenset({"", "n/a", "na", "#n/a", "none", "null", "لا يوجد"})
-TOTAL_ROW_PREFIXES = tuple(_fold_words(TOTAL_ROW_WORDS))
+TOTAL_ROW_FIRST_WORDS = frozenset(_fold_words(TOTAL_ROW_WORDS))
 
 
 def match_columns(cells: Sequence[str]) -> dict[Column, list[int]]:

@@ -11,7 +11,7 @@ from raseed.employees.import_columns import (
     ACTIVE_VALUES,
     MISSING_VALUES,
     REQUIRED_COLUMNS,
-    TOTAL_ROW_PREFIXES,
+    TOTAL_ROW_FIRST_WORDS,
     Column,
     fold_text,
 )
@@ -49,7 +49,7 @@ def parse_employee_list(content: bytes, phone_region: str) -> EmployeeList:
     records: dict[int, EmployeeRecord] = {}
     problems: list[ImportRowProblem] = []
     for row in table.rows:
-        if _is_total_row(row):
+        if _is_annotation_row(row, table):
             continue
         result = _parse_row(row, table, phone_region)
         if isinstance(result, EmployeeRecord):
@@ -78,16 +78,33 @@ def create_import_error(problems: list[ImportRowProblem]) -> InvalidImportError:
     return InvalidImportError(" ".join(["Nothing was imported.", *sentences]), sorted_problems)
 
 
-def _is_total_row(row: Row) -> bool:
-    text = "".join(row.cells)
-    return "@" not in text and fold_text(text).startswith(TOTAL_ROW_PREFIXES)
+def _is_annotation_row(row: Row, table: Table) -> bool:
+    """Recognize a totals row, and a caption such as "Prepared by HR" outside the name column."""
+    values = [cell for cell in row.cells if cell.strip()]
+    if any("@" in value for value in values):
+        return False
+    words = values[0].split()
+    has_name = bool(_get_cell_text(row, table.column_indexes[Column.FULL_NAME]))
+    is_caption = len(values) == 1 and len(words) > 1 and not has_name
+    return is_caption or fold_text(words[0]) in TOTAL_ROW_FIRST_WORDS
+
+
+def _find_quoting_fault(row: Row, table: Table) -> str | None:
+    delimiter = table.csv_delimiter
+    if delimiter is None:
+        return None
+    if "".join(row.cells[len(table.header.cells) :]).strip():
+        return f"It has more values than the header. Quote each value that contains {delimiter!r}."
+    continuation_lines = (line for cell in row.cells for line in cell.splitlines()[1:])
+    if any("@" in line and line.count(delimiter) > 1 for line in continuation_lines):
+        return "A quotation mark is not closed, so one value includes the rows below."
+    return None
 
 
 def _parse_row(
     row: Row, table: Table, phone_region: str
 ) -> EmployeeRecord | list[ImportRowProblem]:
-    if table.csv_delimiter and "".join(row.cells[len(table.header.cells) :]).strip():
-        message = f"It has more values than the header. Quote values with {table.csv_delimiter!r}."
+    if message := _find_quoting_fault(row, table):
         return [ImportRowProblem(row=row.number, field="row", code="invalid", message=message)]
 
     texts = {column: _get_cell_text(row, table.column_indexes.get(column)) for column in Column}

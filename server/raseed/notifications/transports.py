@@ -1,6 +1,7 @@
 """Delivery of messages by SMTP and by the company's SMS gateway."""
 
-from dataclasses import dataclass
+import ssl
+from dataclasses import dataclass, field
 from email.message import EmailMessage
 from typing import Protocol
 
@@ -57,11 +58,15 @@ class HttpSmsGateway:
 
     url: str
     token: SecretStr | None
+    # Loading the certificate store blocks, so it happens once.
+    ssl_context: ssl.SSLContext = field(default_factory=ssl.create_default_context)
 
     async def send_sms(self, phone: str, text: str) -> None:
         headers = {"Authorization": f"Bearer {self.token.get_secret_value()}"} if self.token else {}
         try:
-            async with httpx.AsyncClient(timeout=DELIVERY_TIMEOUT_SECONDS) as client:
+            async with httpx.AsyncClient(
+                timeout=DELIVERY_TIMEOUT_SECONDS, verify=self.ssl_context
+            ) as client:
                 response = await client.post(
                     self.url, json={"to": phone, "text": text}, headers=headers
                 )

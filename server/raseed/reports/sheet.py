@@ -16,6 +16,8 @@ A4_PAPER_INDEX = 9
 BORDER_COLOR = "#C8CDD3"
 DATE_FORMAT = "yyyy-mm-dd"
 TEXT_FORMAT = "@"
+# A date cell cannot hold an earlier day.
+EARLIEST_DATE = date(1900, 1, 1)
 LINE_HEIGHT = 14
 MAX_ROW_HEIGHT = 409
 PADDING_WIDTH = 2
@@ -135,6 +137,8 @@ class ReportSheet:
             number_format = f"#,##0.{'0' * value.currency_exponent}".removesuffix(".")
             amount = convert_to_major_units(value.amount_minor, value.currency_exponent)
             self._worksheet.write_number(*position, amount, self._get_format(style, number_format))
+        elif isinstance(value, date) and value < EARLIEST_DATE:
+            self._write_cell(column_index, value.isoformat(), style)
         elif isinstance(value, date):
             self._worksheet.write_datetime(*position, value, self._get_format(style, DATE_FORMAT))
         elif value:

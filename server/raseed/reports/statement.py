@@ -12,6 +12,8 @@ from raseed.models import Advance, AdvanceStatus, Category, Employee, ExpenseSta
 from raseed.reports.context import ReportContext
 from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
 
+FETCH_ROW_COUNT = 500
+
 # By label key, in column order.
 COLUMN_WIDTHS = {
     "invoice_date": 20,
@@ -34,12 +36,14 @@ async def build_statement(session: AsyncSession, advance_id: UUID, context: Repo
     if advance is None:
         raise NotFoundError("Advance")
     employee = await session.get_one(Employee, advance.employee_id)
-    result = await session.exec(
+    result = await session.stream_scalars(
         select(Submission)
         .where(Submission.advance_id == advance_id, col(Submission.is_latest))
         .order_by(col(Submission.invoice_date), col(Submission.submitted_at))
+        # The event loop serves other requests between batches.
+        .execution_options(yield_per=FETCH_ROW_COUNT)
     )
-    submissions = result.all()
+    submissions = [item async for partition in result.partitions() for item in partition]
     await session.close()
     return await run_in_threadpool(_render_statement, context, advance, employee, submissions)
 

@@ -53,6 +53,7 @@ def save_workbook(workbook):
         pytest.param("sep=;\n" + (HEADER + SARA_ROW).replace(",", ";"), id="semicolons"),
         pytest.param((HEADER + SARA_ROW).replace(",", "\t"), id="tabs"),
         pytest.param(f"Staff, 2027\n\n{HEADER},,,,\n{SARA_ROW}{HEADER}Total,1\n", id="report"),
+        pytest.param(f"{HEADER}Riyadh office\n{SARA_ROW}\nPrepared by HR", id="captions"),
         pytest.param(
             "البريد الالكتروني;الإسم;الرقم الوظيفي;رقم الجوال;نشط\n"
             "sara@example.com;سارة الحربي;٠٠٤٢;٥٠١٢٣٤٥٦٧;نعم",
@@ -163,6 +164,7 @@ async def test_identifier_of_an_employee_outside_the_file_is_refused(finance):
         pytest.param(b"PK\x03\x04 truncated", "not a readable XLSX", id="damaged-xlsx"),
         pytest.param("Employee No,Full Name\n1,Sara", "no column Email", id="missing-column"),
         pytest.param("Employee No,Full Name,Email,Email\n", '2 "Email" columns', id="two-emails"),
+        pytest.param(f'{HEADER}1,"A,a@example.com\n{SARA_ROW}', "not closed", id="open-quote"),
         pytest.param(HEADER, "no employee", id="header-only"),
         pytest.param(HEADER + "1,A,a@example.com\n" * 50_001, "50,000 rows", id="row-limit"),
         pytest.param(
