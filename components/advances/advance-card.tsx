@@ -37,9 +37,7 @@ export function AdvanceCard({
       <View style={styles.heading}>
         <IconCircle {...STATUS_ICONS[advance.status]} size={40} />
         <View style={styles.titles}>
-          <Text variant="bodyStrong" numberOfLines={3}>
-            {isolateText(advance.projectName)}
-          </Text>
+          <Text variant="bodyStrong">{isolateText(advance.projectName)}</Text>
           <Text variant="detail" color="mutedText">
             {isolateText(advance.reference)}
           </Text>

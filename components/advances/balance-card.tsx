@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Advance } from "@/api/generated/types.gen";
 import { Text } from "@/components/ui/text";
@@ -8,9 +8,6 @@ import { type CurrencyFormat, useFormatters } from "@/hooks/use-formatters";
 import { useLanguage } from "@/hooks/use-language";
 import { useTheme } from "@/hooks/use-theme";
 import { getBalance } from "@/libs/balance";
-
-/** From this system text size on, the amounts form one column instead of two. */
-const SINGLE_COLUMN_FONT_SCALE = 1.5;
 
 type LabeledAmountProps = {
   name:
@@ -87,7 +84,6 @@ export function HeadlineCard({
 
 export function BalanceCard({ advance }: { advance: Advance }): ReactElement {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const { remainingMinor, availableMinor } = getBalance(advance);
   const amounts = [
     ["budget", advance.budgetMinor],
@@ -105,12 +101,7 @@ export function BalanceCard({ advance }: { advance: Advance }): ReactElement {
       <View style={[styles.separator, { backgroundColor: colors.onAccent }]} />
       <View style={styles.grid}>
         {amounts.map(([name, amountMinor]) => (
-          <View
-            key={name}
-            style={{
-              width: fontScale < SINGLE_COLUMN_FONT_SCALE ? "49%" : "100%",
-            }}
-          >
+          <View key={name} style={styles.cell}>
             <LabeledAmount
               name={name}
               amountMinor={amountMinor}
@@ -125,7 +116,12 @@ export function BalanceCard({ advance }: { advance: Advance }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: 12, borderRadius: 24, borderCurve: "continuous", padding: 20 },
-  figure: { flexDirection: "row", alignItems: "baseline", gap: 8 },
+  figure: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "baseline",
+    columnGap: 8,
+  },
   currencyFirst: { flexDirection: "row-reverse", justifyContent: "flex-end" },
   digits: { flexShrink: 1, fontVariant: ["tabular-nums"] },
   separator: { height: StyleSheet.hairlineWidth, opacity: 0.35 },
@@ -134,5 +130,8 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     justifyContent: "space-between",
     rowGap: 10,
+    columnGap: 8,
   },
+  // Two columns, which become one when large text or a long amount needs the width.
+  cell: { minWidth: "47%" },
 });

@@ -56,7 +56,7 @@ export function Header({
             variant="detail"
             color="mutedText"
             isCentered
-            numberOfLines={1}
+            numberOfLines={2}
             maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           >
             {subtitle}
