@@ -62,11 +62,11 @@ export const test = serverTest.extend<any, any>({
   },
 
   employee: async ({ api }, provide) => {
-    const employeeNo = createUniqueId().toUpperCase();
+    const employeeNo = createUniqueId();
     const employee = {
       employeeNo,
       fullName: "Sara Nasser",
-      email: `${employeeNo.toLowerCase()}@example.com`,
+      email: `${employeeNo}@example.com`,
     };
     await api.finance.addEmployee(employee);
     await provide(employee);

@@ -17,7 +17,7 @@ import { createUniqueId, serverTest } from "./server-fixture";
 
 export const PROJECT_NAME = "Ring Road Bridge";
 
-type AdvanceOverrides = Partial<AdvanceSeed>;
+type AdvanceOverrides = Partial<AdvanceSeed> & { employeeNo?: string };
 type TestEmployee = {
   employeeNo: string;
   email: string;
@@ -72,26 +72,27 @@ export const test = serverTest.extend<Fixtures, { previewUrl: string }>({
   },
 
   addEmployee: async ({ server, browser }, provide) => {
-    await provide(async (overrides) => {
-      const employeeNo = createUniqueId();
-      const email = `${employeeNo}@example.com`;
-      const advance: AdvanceSeed = {
-        reference: `ADV-${employeeNo}`,
-        projectName: PROJECT_NAME,
-        budgetMinor: 500_000,
-        termsText: ENGLISH_TERMS,
-        status: "active",
-        ...overrides,
-      };
-      const [seededAdvance] = await seedEmployee(
-        { ...server, browser },
-        {
-          employee: { employeeNo, email, fullName: "Sara Nasser" },
-          advances: [advance],
-        },
-      );
-      return { employeeNo, email, ...seededAdvance };
-    });
+    await provide(
+      async ({ employeeNo = createUniqueId(), ...overrides } = {}) => {
+        const email = `sara${employeeNo}@example.com`;
+        const advance: AdvanceSeed = {
+          reference: `ADV-${createUniqueId()}`,
+          projectName: PROJECT_NAME,
+          budgetMinor: 500_000,
+          termsText: ENGLISH_TERMS,
+          status: "active",
+          ...overrides,
+        };
+        const [seededAdvance] = await seedEmployee(
+          { ...server, browser },
+          {
+            employee: { employeeNo, email, fullName: "Sara Nasser" },
+            advances: [advance],
+          },
+        );
+        return { employeeNo, email, ...seededAdvance };
+      },
+    );
   },
 
   openAdvance: async ({ app, addEmployee }, provide) => {

@@ -17,8 +17,11 @@ import { checkPrerequisites } from "@/dev/stack/prerequisites";
 
 type Server = Backend & { finance: FinanceClient; messageSink: MessageSink };
 
+let lastId = 1000;
+
+/** Unique within one worker process, which has its own database. */
 export function createUniqueId() {
-  return randomBytes(4).toString("hex");
+  return String(++lastId);
 }
 
 /** Provides the real API, worker and SMTP sink, on a database and ports of their own. */
@@ -26,7 +29,7 @@ export const serverTest = test.extend<object, { server: Server }>({
   server: [
     async ({}, provide) => {
       await checkPrerequisites();
-      const databaseName = `raseed_e2e_${createUniqueId()}`;
+      const databaseName = `raseed_e2e_${randomBytes(4).toString("hex")}`;
       await createDatabase(databaseName);
       const storageDirectory = await mkdtemp(path.join(tmpdir(), "raseed-"));
       const messageSink = await startMessageSink();

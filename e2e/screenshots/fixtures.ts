@@ -1,0 +1,28 @@
+import { test as appTest } from "../support/app-fixture";
+
+const TRANSITION_MS = 600;
+
+export const test = appTest.extend<{
+  takeScreenshot: (name: string) => Promise<void>;
+}>({
+  takeScreenshot: async ({ page, locale, colorScheme }, provide) => {
+    await provide(async (name) => {
+      await page.waitForTimeout(TRANSITION_MS);
+      await page.screenshot({
+        path: `screenshots/${name}.${locale}.${colorScheme}.png`,
+      });
+    });
+  },
+});
+
+/** Declares the same tests for each language and theme. */
+export function describeAppearances(declareTests) {
+  for (const locale of ["ar", "en"]) {
+    for (const colorScheme of ["light", "dark"] as const) {
+      test.describe(`${locale} ${colorScheme}`, () => {
+        test.use({ locale, colorScheme });
+        declareTests();
+      });
+    }
+  }
+}
