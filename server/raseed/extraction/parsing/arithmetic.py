@@ -76,7 +76,10 @@ class Arithmetic:
             {ZERO, *discounts, sum(discounts, ZERO)},
             self.roundings,
         )
-        return {surcharge - discount + rounding for surcharge, discount, rounding in combinations}
+        # An invoice in sections, such as parts and labor, adds one section's total to another's.
+        return self.get_last_values(Role.TOTAL) | {
+            surcharge - discount + rounding for surcharge, discount, rounding in combinations
+        }
 
     def _find_net_payments(self) -> set[Decimal]:
         """Return cash - change. One label suffices when the three amounts are consecutive."""

@@ -35,9 +35,18 @@ def count_header_rows(layout: Layout) -> int:
     return next((cell.row_index for cell in cells if _is_item_text(cell)), MAX_HEADER_ROW_COUNT)
 
 
+def count_rows_through_address(layout: Layout) -> int:
+    """The first address ends the seller's block; a name below it is often the buyer's."""
+    cells = (cell for row in layout.rows[1:MAX_HEADER_ROW_COUNT] for cell in row)
+    addresses = (cell for cell in cells if cell.is_reliable and is_address(cell.text))
+    return next((cell.row_index + 1 for cell in addresses), MAX_HEADER_ROW_COUNT)
+
+
 def is_address(text: str) -> bool:
     """Names such as "High Street Bakery" and "Streetside" are not addresses."""
     key = build_key(text)
+    if not key:
+        return False
     if not count_digits(text) and (GENERIC_WORDS.occurs_in(key) or " " not in key):
         return False
     patterns = (HOUSE_OR_POSTAL_NUMBER_PATTERN, US_ADDRESS_PATTERN)

@@ -26,9 +26,11 @@ FIELD_LABELS = PhraseSet(
 PREFIX_PATTERN = re.compile(
     rf"^\W*(?:{'|'.join(load_vocabulary('vendors')['name_prefix'])})\b\W*", re.IGNORECASE
 )
-# A branch number, a registration number or an address beside the name.
+REGISTRATION_NUMBER = r"\([^()]*[0-9]{4}|\b[A-Z]{0,3}[0-9]{5}|\S*[0-9]{4}-?[A-Z]\b"
+BRANCH_NUMBER = r"# ?[0-9]+"
+ADDRESS_SEPARATOR = r" [•·|] |, [0-9]| - [0-9]"
 NON_NAME_PATTERN = re.compile(
-    r"^#[0-9]+|(?:\([^()]*[0-9]{4}|\b[A-Z]{0,3}[0-9]{5}|# ?[0-9]| [•·|] |, [0-9]| - [0-9]).*"
+    f"^{BRANCH_NUMBER}|(?:{REGISTRATION_NUMBER}|{BRANCH_NUMBER}|{ADDRESS_SEPARATOR}).*"
 )
 # A line that starts with "&" or "لل" (for), or closes a parenthesis that it did not open.
 CONTINUATION_PATTERN = re.compile(r"&|لل|[^(]*\)")

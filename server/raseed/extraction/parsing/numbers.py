@@ -23,7 +23,9 @@ DATE_OR_TIME_PATTERN = re.compile(
     rf"[0-9]{{1,4}}([-/.])[0-9]{{1,2}}\1[0-9]{{2,4}}|{TIME_PATTERN.pattern}"
 )
 SPLIT_DECIMALS_PATTERN = re.compile(r"(?<=[0-9])(?: ?([.,]) | ([.,]))(?=[0-9]{2}(?![0-9.,]))")
-SPACE_GROUPED_PATTERN = re.compile(r"\D*([1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,][0-9]{2,3})?\D*")
+SPACE_GROUPED_PATTERN = re.compile(
+    r"\D*(?<![a-z])([1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,][0-9]{2,3})?\D*"
+)
 MISSING_POINT_PATTERN = re.compile(r"^([0-9]+) ([0-9]{2})$")
 
 

@@ -76,11 +76,12 @@ class _TotalCandidates:
     def collect_evidence(self, value: Decimal) -> set[str]:
         occurrences = [item for item in self.amounts if item.value == value]
         roles = {item.role for item in occurrences}
+        has_label = not roles.isdisjoint(TOTAL_ROLES)
         is_integer = bool(occurrences) and not any(item.has_decimals for item in occurrences)
         is_sum = value == self.max_taxed_value or self._is_sum_with_labelled_tax(value)
         is_adjusted = any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases)
         return collect_evidence(
-            label=not roles.isdisjoint(TOTAL_ROLES),
+            label=has_label,
             grand_total_label=Role.GRAND_TOTAL in roles,
             amount_label=Role.AMOUNT in roles and not self.totals,
             last_total=bool(self.totals) and self.totals[-1].value == value,
@@ -96,7 +97,7 @@ class _TotalCandidates:
                 self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
             ),
             not_printed=not occurrences,
-            integer_among_decimals=is_integer and value < self.max_charge,
+            integer_among_decimals=is_integer and self.max_charge > (value if has_label else 0),
             unreliable_text=bool(occurrences)
             and not any(item.cell.is_reliable for item in occurrences),
         )

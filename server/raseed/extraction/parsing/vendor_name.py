@@ -5,6 +5,7 @@ from rapidfuzz import fuzz
 from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.letterhead import (
     count_header_rows,
+    count_rows_through_address,
     count_top_rows,
     find_domain_names,
     is_address,
@@ -126,7 +127,8 @@ def _collect_position_evidence(layout: Layout, name: Name) -> set[str]:
     return collect_evidence(
         in_header=True,
         at_top=name.row_index < count_top_rows(layout),
-        legal_form_in_header=has_legal_form(name.text),
+        legal_form_in_header=has_legal_form(name.text)
+        and name.row_index < count_rows_through_address(layout),
         above_address=is_address(text_below),
         above_number=count_digits(text_below) >= MIN_NUMBER_DIGIT_COUNT,
         below_address=is_address(text_above) and not GENERIC_WORDS.occurs_in(name.key),
@@ -164,5 +166,8 @@ def _is_rival(name: Name, best_name: Name) -> bool:
     """A shorter or longer form of the name is no rival, nor is its translation."""
     if has_arabic_letters(name.text) != has_arabic_letters(best_name.text):
         return False
-    similarity = fuzz.partial_ratio(_get_distinctive_part(name), _get_distinctive_part(best_name))
-    return similarity <= MAX_RIVAL_SIMILARITY
+    first, second = _get_distinctive_part(name), _get_distinctive_part(best_name)
+    return (
+        fuzz.ratio(first, second) <= MAX_RIVAL_SIMILARITY
+        and fuzz.partial_ratio(first, second) < MIN_SAME_NAME_SIMILARITY
+    )
