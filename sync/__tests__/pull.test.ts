@@ -99,17 +99,12 @@ test("an older expense record is ignored", async () => {
 });
 
 test("an older advance record is ignored", async () => {
-  const { phone, api, advanceId } = await createScenario();
-  api.finance.updateAdvance(advanceId, { budgetMinor: 90_000 });
+  const { phone, api } = await createScenario();
+  const { id, termsVersion } = api.finance.assignAdvance();
   const finishPull = await startDelayedPull(phone, /GET \/advances/);
-  await phone.submitExpense(
-    await phone.captureReceipt(advanceId),
-    createFields(100),
-  );
+  await phone.engine.acceptTerms({ advanceId: id, termsVersion });
   await finishPull();
-  expect(await phone.getAdvance(advanceId)).toMatchObject({
-    pendingMinor: 100,
-  });
+  expect(await phone.getAdvance(id)).toMatchObject({ status: "active" });
 });
 
 test("a record does not overwrite a tombstone", async () => {

@@ -140,16 +140,17 @@ describe("sign-out", () => {
     expect(listRequests("POST /auth/logout")).toMatchObject([{ token }]);
   });
 
-  test("is not undone by a response that has just arrived", async () => {
-    const { phone, api } = await createScenario();
-    api.finance.assignAdvance();
+  test("is not undone by the last response of a pull", async () => {
+    const { phone } = await createScenario();
     phone.link.httpClient.interceptors.response.use(async (response) => {
       if (response.config.url === "/advances")
         await phone.engine.session.signOut();
       return response;
     });
     await phone.pullChanges();
-    expect(await listTablesWithRows(phone)).toEqual(["key_values"]);
+    expect(await phone.engine.readDatabase(readStoredValues)).toEqual({
+      settings: DEFAULT_SETTINGS,
+    });
   });
 
   test("is reported before the files are deleted", async () => {
