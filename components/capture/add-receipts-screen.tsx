@@ -21,7 +21,7 @@ import {
 import { usePermission } from "@/components/capture/use-permission";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { Row, RowGroup } from "@/components/ui/row-group";
+import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheet";
 import type { PickedFile } from "@/device/files";
 import { useServices } from "@/hooks/use-services";

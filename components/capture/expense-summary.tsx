@@ -1,47 +1,16 @@
-import { Image } from "expo-image";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ReceiptThumbnail } from "@/components/capture/receipt-thumbnail";
 import { AmountText } from "@/components/ui/amount-text";
 import { ExpenseStatusLabel } from "@/components/ui/expense-status-label";
-import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ExpenseView } from "@/db/expense-view";
 import { useFormatters } from "@/hooks/use-formatters";
-import { useServices } from "@/hooks/use-services";
-import { useTheme } from "@/hooks/use-theme";
 import { isolateLeftToRight, isolateText } from "@/libs/bidi";
-
-function Thumbnail({ document }: Pick<ExpenseView, "document">): ReactElement {
-  const { files } = useServices();
-  const { colors } = useTheme();
-  return (
-    <View
-      style={[
-        styles.thumbnail,
-        { backgroundColor: colors.fill, borderColor: colors.separator },
-      ]}
-    >
-      <Icon
-        name={document.mimeType === "application/pdf" ? "file-text" : "image"}
-        size={22}
-        color="mutedText"
-      />
-      {document.thumbnailPath && (
-        <Image
-          testID="receipt-thumbnail"
-          source={{ uri: files.getUri(document.thumbnailPath) }}
-          recyclingKey={document.id}
-          contentPosition="top"
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
-}
 
 type ExpenseSummaryProps = {
   expense: ExpenseView;
@@ -71,7 +40,7 @@ export function ExpenseSummary({
       onPress={() => router.push(`/expenses/${expense.id}`)}
       style={styles.summary}
     >
-      <Thumbnail document={expense.document} />
+      <ReceiptThumbnail document={expense.document} />
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={2}>
           {isolateText(
@@ -96,15 +65,6 @@ export function ExpenseSummary({
 
 const styles = StyleSheet.create({
   summary: { flexDirection: "row", alignItems: "center", gap: 12 },
-  thumbnail: {
-    width: 54,
-    height: 68,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: 10,
-    borderWidth: StyleSheet.hairlineWidth,
-    overflow: "hidden",
-  },
   texts: { flex: 1 },
   statusRow: {
     flexDirection: "row",

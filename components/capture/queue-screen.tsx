@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { QueueRow } from "@/components/capture/queue-row";
 import { RefusedFilesBanner } from "@/components/capture/refused-files-banner";
 import {
-  batchSizeAtom,
+  addedFileCountAtom,
   pendingImportCountAtom,
 } from "@/components/capture/use-capture-batch";
 import { useExpenseCommands } from "@/components/capture/use-expense-commands";
@@ -44,14 +44,28 @@ export function QueueScreen({
   const { data: activeAdvances } = useActiveAdvances();
   const { retryAllExpenses } = useExpenseCommands();
   const pendingImportCount = useAtomValue(pendingImportCountAtom);
-  const setBatchSize = useSetAtom(batchSizeAtom);
+  const setAddedFileCount = useSetAtom(addedFileCountAtom);
 
   // Leaving the queue ends the batch.
-  useEffect(() => () => setBatchSize(0), [setBatchSize]);
+  useEffect(() => () => setAddedFileCount(0), [setAddedFileCount]);
 
   const activeAdvance = activeAdvances?.find(({ id }) => id === advanceId);
+  const processingExpenses =
+    isOnline && expenses
+      ? expenses.filter(
+          (expense) => !expense.isExtractionFinished && !expense.failure,
+        )
+      : [];
+  const processingCount = pendingImportCount + processingExpenses.length;
   const header = (
-    <Header title={t("queue.title")} subtitle={activeAdvance?.projectName} />
+    <Header
+      title={t("queue.title")}
+      subtitle={
+        processingCount > 0
+          ? t("queue.processing", { count: processingCount })
+          : activeAdvance?.projectName
+      }
+    />
   );
   if (!expenses) {
     return (
@@ -61,9 +75,8 @@ export function QueueScreen({
     );
   }
 
-  const failedCount = expenses.filter(
-    ({ status }) => status === "failed",
-  ).length;
+  const failedExpenses = expenses.filter(({ status }) => status === "failed");
+  const otherExpenses = expenses.filter(({ status }) => status !== "failed");
   return (
     <Screen
       header={header}
@@ -83,7 +96,7 @@ export function QueueScreen({
       }
     >
       <FlashList
-        data={expenses}
+        data={[...failedExpenses, ...otherExpenses]}
         keyExtractor={({ id }) => id}
         renderItem={renderRow}
         // The default would scroll a new banner out of view to keep the first row still.
@@ -99,10 +112,10 @@ export function QueueScreen({
               />
             )}
             {advanceId && <RefusedFilesBanner advanceId={advanceId} />}
-            {failedCount > 0 && (
+            {failedExpenses.length > 0 && (
               <View style={styles.failureSummary}>
                 <Text role="heading" variant="bodyStrong">
-                  {t("sync.failed", { count: failedCount })}
+                  {t("sync.failed", { count: failedExpenses.length })}
                 </Text>
                 <Button
                   size="small"
@@ -115,25 +128,15 @@ export function QueueScreen({
           </View>
         }
         ListEmptyComponent={
-          pendingImportCount === 0 ? (
+          pendingImportCount > 0 ? (
+            <LoadingState />
+          ) : (
             <EmptyState
               icon="inbox"
               title={t("queue.emptyTitle")}
               hint={t("queue.emptyHint")}
             />
-          ) : null
-        }
-        ListFooterComponent={
-          pendingImportCount > 0 ? (
-            <Text
-              variant="callout"
-              color="mutedText"
-              isCentered
-              style={styles.importing}
-            >
-              {t("queue.importing", { count: pendingImportCount })}
-            </Text>
-          ) : null
+          )
         }
       />
     </Screen>
@@ -150,5 +153,4 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     gap: 8,
   },
-  importing: { padding: PAGE_MARGIN },
 });

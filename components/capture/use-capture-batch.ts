@@ -1,3 +1,4 @@
+import { Mutex } from "async-mutex";
 import { atom, useStore } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,12 +12,24 @@ export const MAX_BATCH_SIZE = 20;
 type RefusalReason = FileErrorCode | "too_large" | "batch_full";
 type RefusedFile = { advanceId: string; name: string; reason: RefusalReason };
 
-/** Counts the files of the current batch from every source, those still being imported included. */
-export const batchSizeAtom = atom(0);
+// Imports run one at a time, because each decodes a full-size photo in memory.
+const importMutex = new Mutex();
+
+export const addedFileCountAtom = atom(0);
 /** Counts the picked files that have no queue row yet. */
 export const pendingImportCountAtom = atom(0);
+/** Counts the files of the current batch, from every source. */
+export const batchSizeAtom = atom((get) =>
+  Math.min(
+    get(addedFileCountAtom) + get(pendingImportCountAtom),
+    MAX_BATCH_SIZE,
+  ),
+);
 /** Kept until dismissed, because an import can end after the employee has left the queue. */
 export const refusedFilesAtom = atom<RefusedFile[]>([]);
+
+/** Whether the employee has left the screen that lists refused files since the last pick. */
+export const hasLeftRefusalListAtom = atom(false);
 
 type CaptureBatch = {
   startBatch: () => void;
@@ -30,37 +43,37 @@ export function useCaptureBatch(advanceId: string): CaptureBatch {
   const { captureReceipt } = useExpenseActions();
 
   return useMemo(() => {
-    async function addFile(file: PickedFile): Promise<RefusalReason | "added"> {
-      if (store.get(batchSizeAtom) >= MAX_BATCH_SIZE) return "batch_full";
+    async function importFile(file: PickedFile): Promise<boolean> {
+      const result =
+        store.get(addedFileCountAtom) < MAX_BATCH_SIZE
+          ? await captureReceipt(advanceId, file).catch(
+              () => "unreadable" as const,
+            )
+          : "batch_full";
 
-      store.set(batchSizeAtom, (size) => size + 1);
-      const result = await captureReceipt(advanceId, file).catch(
-        () => "unreadable" as const,
-      );
-      if (result !== "added")
-        store.set(batchSizeAtom, (size) => Math.max(size - 1, 0));
-      return result;
+      store.set(pendingImportCountAtom, (count) => count - 1);
+      if (result === "added") {
+        store.set(addedFileCountAtom, (count) => count + 1);
+      } else {
+        store.set(refusedFilesAtom, (refusedFiles) => [
+          ...refusedFiles,
+          { advanceId, name: file.name, reason: result },
+        ]);
+      }
+      return result === "added";
     }
 
     async function addFiles(files: PickedFile[]): Promise<void> {
-      let refusedCount = 0;
+      store.set(hasLeftRefusalListAtom, false);
       store.set(pendingImportCountAtom, (count) => count + files.length);
-      // Sequential, because each import decodes a full-size photo in memory.
-      for (const file of files) {
-        const result = await addFile(file);
-        store.set(pendingImportCountAtom, (count) => count - 1);
-        if (result !== "added") {
-          refusedCount += 1;
-          store.set(refusedFilesAtom, (refusedFiles) => [
-            ...refusedFiles,
-            { advanceId, name: file.name, reason: result },
-          ]);
-        }
-      }
-      if (refusedCount > 0)
+      const results = await Promise.all(
+        files.map((file) => importMutex.runExclusive(() => importFile(file))),
+      );
+      const refusedCount = results.filter((isAdded) => !isAdded).length;
+      if (refusedCount > 0 && store.get(hasLeftRefusalListAtom))
         toast.error(t("capture.refusedCount", { count: refusedCount }));
     }
 
-    return { startBatch: () => store.set(batchSizeAtom, 0), addFiles };
+    return { startBatch: () => store.set(addedFileCountAtom, 0), addFiles };
   }, [advanceId, captureReceipt, store, t]);
 }

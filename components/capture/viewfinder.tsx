@@ -1,5 +1,4 @@
 import Feather from "@expo/vector-icons/Feather";
-import { Image } from "expo-image";
 import { StatusBar } from "expo-status-bar";
 import { useAtomValue } from "jotai";
 import { type ReactElement, useRef, useState } from "react";
@@ -9,6 +8,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { getCaptureErrorMessage } from "@/components/capture/capture-errors";
 import { openQueue } from "@/components/capture/open-queue";
+import { ReceiptThumbnail } from "@/components/capture/receipt-thumbnail";
 import { RefusedFilesBanner } from "@/components/capture/refused-files-banner";
 import {
   batchSizeAtom,
@@ -20,6 +20,7 @@ import { navigateBack } from "@/components/ui/header";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { CameraHandle } from "@/device/camera";
+import { useQueue } from "@/hooks/use-expenses";
 import { useServices } from "@/hooks/use-services";
 import { PAGE_MARGIN, PALETTES } from "@/hooks/use-theme";
 
@@ -38,11 +39,11 @@ export function Viewfinder({
   const { camera, haptics } = useServices();
   const { addFiles } = useCaptureBatch(advanceId);
   const batchSize = useAtomValue(batchSizeAtom);
+  const lastReceipt = useQueue(advanceId).data?.at(-1);
   const cameraRef = useRef<CameraHandle>(null);
   const [isReady, setIsReady] = useState(false);
   const [isTakingPhoto, setIsTakingPhoto] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [lastPhotoUri, setLastPhotoUri] = useState<string | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   async function takePhoto(): Promise<void> {
@@ -52,8 +53,13 @@ export function Viewfinder({
     try {
       const photo = await cameraRef.current.takePicture();
       haptics.play("impact");
-      setLastPhotoUri(photo.uri);
-      void addFiles([photo]);
+      // The camera names its files with UUIDs.
+      void addFiles([
+        {
+          ...photo,
+          name: t("capture.camera.photoName", { number: batchSize + 1 }),
+        },
+      ]);
     } catch (error) {
       haptics.play("error");
       setErrorMessage(getCaptureErrorMessage(error, t));
@@ -125,14 +131,14 @@ export function Viewfinder({
 
       <View style={[styles.bar, styles.controls]}>
         <View style={styles.leading}>
-          {lastPhotoUri && (
-            <Image
+          {batchSize > 0 && lastReceipt && (
+            <View
               accessible
-              accessibilityLabel={t("capture.camera.lastPhoto")}
-              source={{ uri: lastPhotoUri }}
-              cachePolicy="memory"
-              style={styles.thumbnail}
-            />
+              role="img"
+              aria-label={t("capture.camera.lastPhoto")}
+            >
+              <ReceiptThumbnail document={lastReceipt.document} />
+            </View>
           )}
         </View>
         <Touchable

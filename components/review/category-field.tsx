@@ -2,13 +2,53 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { Category } from "@/api/generated/types.gen";
 import { CATEGORIES } from "@/components/review/form-values";
 import { useReviewField } from "@/components/review/use-review-field";
 import type { ReviewForm } from "@/components/review/use-review-form";
 import { CATEGORY_ICONS } from "@/components/ui/category-icons";
-import { Chip } from "@/components/ui/chip";
+import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
 import { useServices } from "@/hooks/use-services";
+import { useTheme } from "@/hooks/use-theme";
+
+type CategoryTileProps = {
+  category: Category;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+function CategoryTile({
+  category,
+  isSelected,
+  onPress,
+}: CategoryTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const label = t(`categories.${category}`);
+  const foreground = isSelected ? "onAccent" : "text";
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        { backgroundColor: isSelected ? colors.accent : colors.fill },
+      ]}
+    >
+      <Icon
+        name={isSelected ? "check" : CATEGORY_ICONS[category]}
+        color={foreground}
+      />
+      <Text variant="caption" color={foreground}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
 
 export function CategoryField({
   review,
@@ -25,12 +65,11 @@ export function CategoryField({
       <Text variant="label" color="mutedText">
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} style={styles.chips}>
+      <View role="radiogroup" aria-label={label} style={styles.tiles}>
         {CATEGORIES.map((category) => (
-          <Chip
+          <CategoryTile
             key={category}
-            icon={CATEGORY_ICONS[category]}
-            label={t(`categories.${category}`)}
+            category={category}
             isSelected={category === value}
             onPress={() => {
               haptics.play("selection");
@@ -44,5 +83,15 @@ export function CategoryField({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginTop: 2 },
+  tiles: { flexDirection: "row", flexWrap: "wrap", gap: 6, marginTop: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: "15.5%",
+    alignItems: "center",
+    gap: 2,
+    borderRadius: 12,
+    paddingHorizontal: 3,
+    paddingTop: 10,
+    paddingBottom: 6,
+  },
 });

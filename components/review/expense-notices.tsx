@@ -4,10 +4,10 @@ import { useTranslation } from "react-i18next";
 import { useExpenseCommands } from "@/components/capture/use-expense-commands";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { Paragraphs } from "@/components/ui/paragraphs";
 import type { ExpenseView } from "@/db/expense-view";
 import { useErrorMessage } from "@/hooks/use-error-message";
 import { useFormatters } from "@/hooks/use-formatters";
-import { isolateText } from "@/libs/bidi";
 import {
   EXPENSE_FIELD_NAMES,
   hasCurrencyMismatch,
@@ -19,6 +19,10 @@ function FailureNotice({ expense }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
   const { retryExpense } = useExpenseCommands();
+  // Refused values need a correction and Submit: Retry would send them again unchanged.
+  const areValuesRefused =
+    expense.failure?.code === "validation_failed" ||
+    expense.failure?.code === "exceeds_available";
   const refusedLabels = EXPENSE_FIELD_NAMES.filter(
     (name) => expense.failure?.fields?.[name],
   ).map((name) => t(`review.fields.${name}`));
@@ -28,12 +32,14 @@ function FailureNotice({ expense }: NoticeProps): ReactElement {
       title={getErrorMessage(expense.failure, expense)}
       message={refusedLabels.join(t("capture.listSeparator"))}
     >
-      <Button
-        size="small"
-        icon="refresh-cw"
-        label={t("queue.retry")}
-        onPress={() => retryExpense(expense.id)}
-      />
+      {!areValuesRefused && (
+        <Button
+          size="small"
+          icon="refresh-cw"
+          label={t("queue.retry")}
+          onPress={() => retryExpense(expense.id)}
+        />
+      )}
     </Banner>
   );
 }
@@ -55,8 +61,9 @@ export function StatusNotices({ expense }: NoticeProps): ReactElement {
               ? "review.rejectedEditable"
               : "expenseStatus.rejected",
           )}
-          message={isolateText(expense.rejectionReason ?? "")}
-        />
+        >
+          <Paragraphs variant="callout" text={expense.rejectionReason ?? ""} />
+        </Banner>
       )}
       {status === "submitted" && isWaitingToSend && (
         <Banner

@@ -9,7 +9,7 @@ import { Screen } from "@/components/ui/screen";
 import type { ExpenseView } from "@/db/expense-view";
 import { PAGE_MARGIN, useTheme } from "@/hooks/use-theme";
 
-const PREVIEW_HEIGHT_RATIO = 0.26;
+const PREVIEW_HEIGHT_RATIO = 0.28;
 const MIN_DETAILS_HEIGHT = 190;
 
 type ReviewLayoutProps = {

@@ -91,7 +91,7 @@ export function SubmitBar({ review }: { review: ReviewForm }): ReactElement {
         { message: getExcessMessage(result.excessMinor, advance, t) },
         { shouldFocus: true },
       );
-    } else {
+    } else if (!review.isClosed()) {
       toast.error(
         t(
           result.status === "advance_not_active"

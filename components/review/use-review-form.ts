@@ -57,11 +57,7 @@ export function useReviewForm(
     fields.vendorName,
     expense.id,
   );
-  const typedNamesRef = useRef(
-    new Set<ExpenseFieldName>(
-      hasTypedSubtotal(expense) ? ["subtotalMinor"] : [],
-    ),
-  );
+  const typedNamesRef = useRef(new Set<ExpenseFieldName>());
   const isClosedRef = useRef(false);
   const storedValues = toFormValues(
     { ...fields, category: fields.category ?? vendorCategory ?? "other" },
@@ -94,7 +90,10 @@ export function useReviewForm(
     const values = { ...storedValues };
     for (const name of typedNamesRef.current)
       values[name] = currentValues[name];
-    if (!typedNamesRef.current.has("subtotalMinor")) {
+    if (
+      !typedNamesRef.current.has("subtotalMinor") &&
+      !hasTypedSubtotal(expense)
+    ) {
       values.subtotalMinor = toFormValue(
         deriveSubtotal(toExpenseFields(values, currencyExponent), expense),
         currencyExponent,

@@ -10,6 +10,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { useTheme } from "@/hooks/use-theme";
+
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 6;
 const MAX_TAP_DISTANCE = 24;
@@ -33,6 +35,7 @@ export function ZoomableImage({
   label,
   onError,
 }: ZoomableImageProps): ReactElement {
+  const { colors } = useTheme();
   const [{ width, height }, setViewport] = useState({ width: 1, height: 1 });
   const [aspectRatio, setAspectRatio] = useState(1);
   const imageHeight = width / aspectRatio;
@@ -121,6 +124,22 @@ export function ZoomableImage({
     ],
   }));
 
+  // Always shown, as the only sign that the receipt continues beyond the viewport.
+  const scrollIndicatorStyle = useAnimatedStyle(() => {
+    const scaledHeight = imageHeight * scale.get();
+    const visibleFraction = height / scaledHeight;
+    return {
+      opacity: visibleFraction < 1 ? 1 : 0,
+      height: height * visibleFraction,
+      transform: [
+        {
+          translateY:
+            -clampOffset(offsetY.get(), scaledHeight, height) * visibleFraction,
+        },
+      ],
+    };
+  });
+
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <View
@@ -146,6 +165,14 @@ export function ZoomableImage({
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>
+        <Animated.View style={[styles.scrollIndicator, scrollIndicatorStyle]}>
+          <View
+            style={[
+              styles.scrollThumb,
+              { backgroundColor: colors.accent, borderColor: colors.onAccent },
+            ]}
+          />
+        </Animated.View>
       </View>
     </GestureDetector>
   );
@@ -153,5 +180,21 @@ export function ZoomableImage({
 
 const styles = StyleSheet.create({
   viewport: { position: "absolute", inset: 0, overflow: "hidden" },
+  scrollIndicator: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    alignItems: "flex-end",
+    paddingHorizontal: 3,
+    paddingVertical: 10,
+    pointerEvents: "none",
+  },
+  scrollThumb: {
+    flex: 1,
+    width: 6,
+    minHeight: 12,
+    borderRadius: 3,
+    borderWidth: 1,
+  },
   page: { transformOrigin: "left top", pointerEvents: "none" },
 });

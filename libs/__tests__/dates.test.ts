@@ -1,11 +1,6 @@
 import { execFileSync } from "node:child_process";
 
-import {
-  addCalendarDays,
-  formatDate,
-  formatDateTime,
-  isCalendarDate,
-} from "@/libs/dates";
+import { addCalendarDays, formatDateTime, isCalendarDate } from "@/libs/dates";
 
 // A process reads its time zone and locale once, and Jest's `process.env` is a copy.
 function evaluateInEnvironment(environment, expression) {

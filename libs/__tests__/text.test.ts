@@ -1,6 +1,10 @@
 import { isolateLeftToRight, isolateText } from "@/libs/bidi";
 import { normalizeDigits } from "@/libs/digits";
-import { normalizeSearchText } from "@/libs/text";
+import {
+  normalizeSearchText,
+  stripControlCharacters,
+  toSingleLine,
+} from "@/libs/text";
 
 test("Arabic-Indic and Persian digits become ASCII digits", () => {
   expect(normalizeDigits("رقم ٠١٢٣٤٥٦٧٨٩-۰۱۲۳۴۵۶۷۸۹")).toBe(
@@ -28,4 +32,12 @@ test("a phone number is isolated left to right", () => {
 
 test("direction controls in a name cannot end its isolation", () => {
   expect(isolateText("a\u2069\u202Eb.pdf")).toBe("\u2068ab.pdf\u2069");
+});
+
+test("control characters are removed, except tabs and line breaks", () => {
+  expect(stripControlCharacters("a\u0000\u0085\tب\n🏗")).toBe("a\tب\n🏗");
+});
+
+test("pasted lines and cells are joined with spaces", () => {
+  expect(toSingleLine("Najd\r\nFuel\tStation")).toBe("Najd Fuel Station");
 });

@@ -1,0 +1,65 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createFakeClock } from "@/dev/fakes/clock";
+import { createPickedFile } from "@/dev/fakes/files";
+import { createFakeServices } from "@/dev/testing/fake-services";
+import { renderApp } from "@/dev/testing/render-app";
+import { signIn } from "@/dev/testing/sign-in";
+
+/** Creates an employee with one active advance, at noon on 8 January 2027. */
+export async function createScenario(advanceOverrides = {}) {
+  const services = await createFakeServices({
+    clock: createFakeClock(new Date(2027, 0, 8, 12).getTime()),
+  });
+  const { api } = services;
+  const employee = api.finance.addEmployee();
+  const advance = api.finance.assignAdvance({
+    status: "active",
+    ...advanceOverrides,
+  });
+
+  return {
+    ...services,
+    advance,
+    addExpense: (options = {}) =>
+      api.addExpense({ advanceId: advance.id, ...options }),
+    async launchApp(url = `/advances/${advance.id}`) {
+      await signIn(services, employee);
+      return renderApp(services, url);
+    },
+    restartApp(url) {
+      screen.unmount();
+      return renderApp(services, url);
+    },
+  };
+}
+
+export async function pressButton(name, role = "button") {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+/** Picks `files`, given by name or as picked files, in the open Add receipts sheet. */
+export async function pickFiles({ pickers }, files) {
+  const pickedFiles = files.map((file) =>
+    typeof file === "string" ? createPickedFile(file) : file,
+  );
+  const isPdf = pickedFiles[0].kind === "pdf";
+  pickers[isPdf ? "nextPdfs" : "nextPhotos"] = pickedFiles;
+  await pressButton(isPdf ? "PDF" : "Gallery");
+}
+
+export async function openAddReceipts(scenario) {
+  await scenario.launchApp(`/advances/${scenario.advance.id}/add-receipts`);
+  await screen.findByRole("button", { name: "PDF" });
+}
+
+/** Launches the app and adds `files`, which leaves the queue open. */
+export async function addReceipts(scenario, files) {
+  await openAddReceipts(scenario);
+  await pickFiles(scenario, files);
+}
+
+export async function setOnline({ network }, isOnline) {
+  await act(async () => network.setOnline(isOnline));
+}
