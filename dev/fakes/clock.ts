@@ -5,7 +5,6 @@ export interface FakeClock extends Clock {
   advanceBy(durationMs: number): void;
   /** Sets the wall-clock time only: timers are monotonic, as on a phone. */
   setTime(timeMs: number): void;
-  getTimerCount(): number;
 }
 
 interface Timer {
@@ -53,6 +52,5 @@ export function createFakeClock(initialTimeMs: number = Date.now()): FakeClock {
     setTime(timeMs) {
       originMs = timeMs - elapsedMs;
     },
-    getTimerCount: () => timers.size,
   };
 }
