@@ -25,6 +25,9 @@ import type { ExpenseView } from "@/db/expense-view";
 import { useFormatters } from "@/hooks/use-formatters";
 import { getBalance } from "@/libs/balance";
 
+// With larger text, pinned actions would leave no room for the receipt or the keyboard.
+const MAX_FONT_SCALE_FOR_PINNED_ACTIONS = 1.3;
+
 /** Puts fields side by side where their `minWidths` fit at the current text size, and otherwise stacks them. */
 function FieldRow({
   minWidths,
@@ -56,6 +59,8 @@ export function ExpenseEditor({
   const { t } = useTranslation();
   const { formatMoney } = useFormatters();
   const review = useReviewForm(expense, advance);
+  const areActionsPinned =
+    useWindowDimensions().fontScale <= MAX_FONT_SCALE_FOR_PINNED_ACTIONS;
 
   async function saveAndLeave(): Promise<void> {
     if (!(await review.saveDraft()) || review.isClosed()) return;
@@ -71,15 +76,17 @@ export function ExpenseEditor({
         amount: formatMoney(getBalance(advance).availableMinor, advance),
       })}
       headerAction={
-        <Button
-          variant="plain"
-          size="small"
-          label={t("review.saveDraft")}
-          onPress={saveAndLeave}
-          style={styles.headerAction}
-        />
+        areActionsPinned && (
+          <Button
+            variant="plain"
+            size="small"
+            label={t("review.saveDraft")}
+            onPress={saveAndLeave}
+            style={styles.headerAction}
+          />
+        )
       }
-      footer={<SubmitBar review={review} />}
+      footer={areActionsPinned && <SubmitBar review={review} />}
     >
       <LeaveGuard review={review} />
       <FormScrollView>
@@ -98,6 +105,16 @@ export function ExpenseEditor({
           <SingleLineField review={review} name="invoiceNo" />
         </FieldRow>
         <NoteField review={review} />
+        {!areActionsPinned && (
+          <>
+            <SubmitBar review={review} />
+            <Button
+              variant="secondary"
+              label={t("review.saveDraft")}
+              onPress={saveAndLeave}
+            />
+          </>
+        )}
         <DraftActions
           expense={expense}
           onBeforeMove={review.saveChanges}

@@ -10,6 +10,7 @@ import type { ExpenseView } from "@/db/expense-view";
 import { PAGE_MARGIN, useTheme } from "@/hooks/use-theme";
 
 const PREVIEW_HEIGHT_RATIO = 0.28;
+const MIN_PREVIEW_HEIGHT = 64;
 const MIN_DETAILS_HEIGHT = 190;
 
 type ReviewLayoutProps = {
@@ -32,6 +33,7 @@ export function ReviewLayout({
   const { colors } = useTheme();
   const { height: windowHeight } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
+  const [isPreviewTooShort, setIsPreviewTooShort] = useState(false);
 
   usePreventRemove(isExpanded, () => setIsExpanded(false));
 
@@ -53,8 +55,12 @@ export function ReviewLayout({
       footer={!isExpanded && footer}
     >
       <View
+        onLayout={({ nativeEvent }) =>
+          setIsPreviewTooShort(nativeEvent.layout.height < MIN_PREVIEW_HEIGHT)
+        }
         style={[
           styles.preview,
+          isPreviewTooShort && styles.invisible,
           { backgroundColor: colors.fill },
           !isExpanded && { maxHeight: windowHeight * PREVIEW_HEIGHT_RATIO },
         ]}
@@ -90,5 +96,6 @@ const styles = StyleSheet.create({
     pointerEvents: "none",
   },
   details: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_DETAILS_HEIGHT },
+  invisible: { opacity: 0, pointerEvents: "none" },
   hidden: { display: "none" },
 });

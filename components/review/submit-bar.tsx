@@ -2,7 +2,13 @@ import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet, View } from "react-native";
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
 import { toast } from "sonner-native";
 
 import { ExpenseSummary } from "@/components/capture/expense-summary";
@@ -47,6 +53,7 @@ export function SubmitBar({ review }: { review: ReviewForm }): ReactElement {
   const { expense, advance, form } = review;
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { height: windowHeight } = useWindowDimensions();
   const isOnline = useIsOnline();
   const { submitExpense } = useExpenseActions();
   const findDuplicate = useFindDuplicate();
@@ -114,16 +121,23 @@ export function SubmitBar({ review }: { review: ReviewForm }): ReactElement {
   if (warning) {
     return (
       <>
-        <Banner
-          tone="warning"
-          icon="copy"
-          title={t("review.duplicateTitle")}
-          message={t("review.duplicateMessage")}
+        {/* On a short screen, the warning scrolls so that its buttons stay on screen. */}
+        <ScrollView
+          bounces={false}
+          nestedScrollEnabled
+          style={{ maxHeight: windowHeight / 2 }}
         >
-          <Card style={styles.duplicate}>
-            <ExpenseSummary expense={warning.duplicate} />
-          </Card>
-        </Banner>
+          <Banner
+            tone="warning"
+            icon="copy"
+            title={t("review.duplicateTitle")}
+            message={t("review.duplicateMessage")}
+          >
+            <Card style={styles.duplicate}>
+              <ExpenseSummary expense={warning.duplicate} />
+            </Card>
+          </Banner>
+        </ScrollView>
         <View style={styles.actions}>
           <Button
             variant="secondary"

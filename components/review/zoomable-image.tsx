@@ -14,6 +14,7 @@ import { useTheme } from "@/hooks/use-theme";
 
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 6;
+const MAX_INDICATED_FRACTION = 0.9;
 const MAX_TAP_DISTANCE = 24;
 
 /** Limits the image's offset on one axis so that it covers the viewport, or centers it if it is smaller. */
@@ -129,7 +130,7 @@ export function ZoomableImage({
     const scaledHeight = imageHeight * scale.get();
     const visibleFraction = height / scaledHeight;
     return {
-      opacity: visibleFraction < 1 ? 1 : 0,
+      opacity: visibleFraction < MAX_INDICATED_FRACTION ? 1 : 0,
       height: height * visibleFraction,
       transform: [
         {

@@ -6,8 +6,11 @@ import { createSyncEngine } from "@/sync/engine";
 import type { FakeServices } from "./fake-services";
 
 /** Waits until the button is shown and enabled, then presses it. */
-export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole("button", { name, disabled: false });
+export async function pressButton(
+  name: string | RegExp,
+  role = "button",
+): Promise<void> {
+  const button = await screen.findByRole(role, { name, disabled: false });
   await act(async () => {
     fireEvent.press(button);
   });

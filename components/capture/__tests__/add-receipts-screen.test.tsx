@@ -2,13 +2,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createPickedFile } from "@/dev/fakes/files";
 import { FileError } from "@/device/files";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import {
   addReceipts,
   createScenario,
   openAddReceipts,
   pickFiles,
-  pressButton,
 } from "./capture-helpers";
 
 const TEN_MEGABYTES = 10 * 1024 * 1024;

@@ -1,13 +1,23 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { createFakeClock } from "@/dev/fakes/clock";
 import { createPickedFile } from "@/dev/fakes/files";
 import { createFakeServices } from "@/dev/testing/fake-services";
 import { renderApp } from "@/dev/testing/render-app";
 import { signIn } from "@/dev/testing/sign-in";
+import { pressButton } from "@/dev/testing/user-actions";
+
+export function setFontScale(fontScale) {
+  jest
+    .spyOn(Dimensions, "get")
+    .mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+}
 
 /** Creates an employee with one active advance, at noon on 8 January 2027. */
 export async function createScenario(advanceOverrides = {}) {
+  // React Native's Jest preset defaults to a font scale of 2.
+  setFontScale(1);
   const services = await createFakeServices({
     clock: createFakeClock(new Date(2027, 0, 8, 12).getTime()),
   });
@@ -32,11 +42,6 @@ export async function createScenario(advanceOverrides = {}) {
       return renderApp(services, url);
     },
   };
-}
-
-export async function pressButton(name, role = "button") {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
 }
 
 /** Picks `files`, given by name or as picked files, in the open Add receipts sheet. */

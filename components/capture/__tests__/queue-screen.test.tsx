@@ -1,13 +1,13 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import * as expenseSummary from "@/components/capture/expense-summary";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import {
   addReceipts,
   createScenario,
   openAddReceipts,
   pickFiles,
-  pressButton,
   setOnline,
 } from "./capture-helpers";
 

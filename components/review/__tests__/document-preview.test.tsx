@@ -9,9 +9,9 @@ import { getAnimatedStyle } from "react-native-reanimated";
 
 import {
   createScenario,
-  pressButton,
   setOnline,
 } from "@/components/capture/__tests__/capture-helpers";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import { getInput, openReview, typeText } from "./review-helpers";
 

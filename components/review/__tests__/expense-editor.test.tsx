@@ -1,10 +1,18 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 
 import {
   createScenario,
-  pressButton,
+  setFontScale,
 } from "@/components/capture/__tests__/capture-helpers";
+import { FormScrollView } from "@/components/review/form-scroll-view";
 import * as reviewField from "@/components/review/use-review-field";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import {
   expectServerExpense,
@@ -274,4 +282,13 @@ describe("typed numbers", () => {
 
     expect(getInput("Vendor tax number")).toHaveDisplayValue("310123");
   });
+});
+
+test("with large text, Submit scrolls with the form instead of covering it", async () => {
+  setFontScale(2);
+
+  await openReview(scenario);
+
+  const form = within(screen.UNSAFE_getByType(FormScrollView));
+  expect(form.getByRole("button", { name: "Submit" })).toBeEnabled();
 });

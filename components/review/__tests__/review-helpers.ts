@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
-import { pressButton } from "@/components/capture/__tests__/capture-helpers";
+import { pressButton } from "@/dev/testing/user-actions";
 
 /** Opens the review of a new expense. Its default extraction is 200.00 + 30.00 = 230.00. */
 export async function openReview(scenario, expenseOptions = {}) {

@@ -4,9 +4,9 @@ import { router } from "expo-router";
 import {
   addReceipts,
   createScenario,
-  pressButton,
   setOnline,
 } from "@/components/capture/__tests__/capture-helpers";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import {
   expectServerExpense,
@@ -103,6 +103,20 @@ describe("leaving a changed review", () => {
     await scenario.restartApp(`/expenses/${expense.id}`);
 
     expect(await screen.findByLabelText(label)).toHaveDisplayValue(text);
+  });
+
+  test("a failed save is reported and keeps the form", async () => {
+    await openReview(scenario);
+    await typeText("Total", "250");
+    await screen.findByLabelText("Receipt image");
+    jest
+      .spyOn(scenario.sqlConnection, "run")
+      .mockRejectedValueOnce(new Error("database or disk is full"));
+
+    await pressButton("Save draft");
+
+    expect(await screen.findByText(/could not be saved/)).toBeOnTheScreen();
+    expect(getInput("Total")).toHaveDisplayValue("250");
   });
 
   test("an unchanged review saves nothing", async () => {

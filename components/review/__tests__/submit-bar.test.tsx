@@ -2,9 +2,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
   createScenario,
-  pressButton,
   setOnline,
 } from "@/components/capture/__tests__/capture-helpers";
+import { pressButton } from "@/dev/testing/user-actions";
 
 import {
   expectServerExpense,
