@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useIsFocused } from "expo-router";
 import { useSetAtom } from "jotai";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,6 +24,7 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const getErrorMessage = useErrorMessage();
+  const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const setAdvanceFilter = useSetAtom(advanceFilterAtom);
   const acceptance = useAcceptTerms();
@@ -36,11 +37,11 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
   // Follows the query, not the response: Advance detail reads the same query, and
   // redirects back to this screen for as long as it says pending_acceptance.
   useEffect(() => {
-    if (!isNewlyAccepted) return;
+    if (!isNewlyAccepted || !isFocused) return;
     haptics.play("success");
     setAdvanceFilter("active");
     router.replace(`/advances/${advanceId}`);
-  }, [isNewlyAccepted, advanceId, haptics, setAdvanceFilter]);
+  }, [isNewlyAccepted, isFocused, advanceId, haptics, setAdvanceFilter]);
 
   // Reading and agreeing are recorded per version, so new terms undo both.
   const [readVersion, setReadVersion] = useState<number | null>(null);
@@ -57,9 +58,7 @@ function Terms({ advance }: { advance: Advance }): ReactElement {
   function acceptTerms(): void {
     acceptance.mutate(
       { advanceId, termsVersion },
-      {
-        onError: () => haptics.play("error"),
-      },
+      { onError: () => haptics.play("error") },
     );
   }
 
