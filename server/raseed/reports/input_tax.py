@@ -18,7 +18,7 @@ from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
 
 # A worksheet ends at row 1,048,576.
 MAX_INVOICE_COUNT = 1_048_000
-FETCH_ROW_COUNT = 1000
+FETCH_ROW_COUNT = 500
 
 # By label key, in column order.
 COLUMN_WIDTHS = {
