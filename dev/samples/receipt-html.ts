@@ -42,6 +42,7 @@ const LABELS = {
 
 const STYLE = `
   @font-face { font-family: Receipt; src: url(data:font/ttf;base64,${FONT_BASE64}); }
+  html { background: white; }
   body { margin: 0; font: 15px/1.9 Receipt; color: #222; text-align: center; }
   main { padding: 28px 22px; }
   h1 { margin: 0; font-size: 22px; font-weight: normal; }

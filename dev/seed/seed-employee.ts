@@ -1,24 +1,27 @@
 import { randomUUID } from "node:crypto";
 
 import type { Browser } from "@playwright/test";
-import { create as createAxios, type AxiosInstance } from "axios";
+import type { AxiosInstance } from "axios";
 
 import type {
   Advance,
   AdvanceStatus,
   Category,
   ExpenseStatus,
-  Extraction,
-  Session,
 } from "@/api/generated/types.gen";
 import { getEditedFields, getPrefilledFields } from "@/libs/expense-fields";
 
 import { getPrintedFields, type Receipt } from "../samples/receipts";
 import { renderReceipt } from "../samples/render-receipt";
+import {
+  createEmployeeClient,
+  uploadReceipt,
+  waitForExtraction,
+} from "../stack/employee-client";
 import type { EmployeeInput, FinanceClient } from "../stack/finance-client";
 import type { MessageSink } from "../stack/message-sink";
 
-export const REJECTION_REASON = "Add the delivery note number to the note.";
+const REJECTION_REASON = "State which delivery this trip was for.";
 
 export type ExpenseSeed = {
   status: ExpenseStatus;
@@ -51,44 +54,13 @@ type EmployeeContext = SeedContext & {
 
 export type SeededAdvance = { advanceId: string; expenseIds: string[] };
 
-async function createEmployeeClient(
-  { apiUrl, messageSink }: SeedContext,
-  identifier: string,
-): Promise<AxiosInstance> {
-  const httpClient = createAxios({ baseURL: apiUrl });
-  await httpClient.post("/auth/code", { identifier });
-  const code = messageSink.getSignInCode(identifier);
-  const { data: session } = await httpClient.post<Session>("/auth/verify", {
-    identifier,
-    code,
-  });
-  httpClient.defaults.headers.Authorization = `Bearer ${session.token}`;
-  return httpClient;
-}
-
-async function waitForExtraction(
-  httpClient: AxiosInstance,
-  expenseId: string,
-): Promise<Extraction> {
-  const { status, data } = await httpClient.post(
-    `/expenses/${expenseId}/extract`,
-  );
-  return status === 202 ? waitForExtraction(httpClient, expenseId) : data;
-}
-
 async function seedExpense(
   { browser, finance, httpClient }: EmployeeContext,
   advance: Advance,
   { status, category, receipt }: ExpenseSeed,
 ): Promise<string> {
-  const expenseId = randomUUID();
-  const { name, buffer } = await renderReceipt(browser, receipt);
-  const form = new FormData();
-  form.append("documentId", randomUUID());
-  form.append("expenseId", expenseId);
-  form.append("advanceId", advance.id);
-  form.append("file", new File([Uint8Array.from(buffer)], name));
-  await httpClient.post("/documents", form);
+  const file = await renderReceipt(browser, receipt);
+  const expenseId = await uploadReceipt(httpClient, advance.id, file);
   const extraction = await waitForExtraction(httpClient, expenseId);
   if (status === "draft") return expenseId;
 

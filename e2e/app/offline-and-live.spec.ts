@@ -4,7 +4,7 @@ import { buildExpenseSeed } from "@/dev/seed/seed-data";
 
 import { PROJECT_NAME, test } from "../support/app-fixture";
 import { AppPage } from "../support/app-page";
-import { renderPhotoBatch } from "../support/documents";
+import { BATCH_VIEWPORT, renderPhotoBatch } from "../support/documents";
 
 const PURCHASE = { totalMinor: 20_000, ageInDays: 2 };
 
@@ -18,8 +18,7 @@ test("20 receipts added offline survive a reload and an API restart", async ({
   test.slow();
   const files = await renderPhotoBatch(browser);
   const { advanceId } = await openAdvance();
-  // The list renders only the rows that fit the viewport.
-  await page.setViewportSize({ width: 390, height: 3600 });
+  await page.setViewportSize(BATCH_VIEWPORT);
   await app.setSwitches({ isOffline: true });
   await app.addFiles("gallery", files);
   await expect(app.getText("Waiting to upload")).toHaveCount(20);

@@ -1,6 +1,9 @@
 import { SAMPLE_RECEIPTS } from "@/dev/samples/receipts";
 import { renderReceipt } from "@/dev/samples/render-receipt";
 
+/** Shows all 20 queue rows: the list renders only those that fit. */
+export const BATCH_VIEWPORT = { width: 390, height: 3000 };
+
 /** Twenty photos with distinct invoice numbers and totals. */
 export async function renderPhotoBatch(browser) {
   const { fuel, hardware, meal } = SAMPLE_RECEIPTS;
