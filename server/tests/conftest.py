@@ -33,6 +33,8 @@ def database_url():
 def database(database_url):
     """A synchronous autocommit connection to the emptied database."""
     with psycopg.connect(database_url, autocommit=True) as connection:
+        # Waiting for one of the app's locks would block the event loop that has to release it.
+        connection.execute("SET lock_timeout = '30s'")
         # DELETE is much faster than TRUNCATE on small tables, but audit_event refuses it.
         connection.execute("TRUNCATE audit_event")
         for table in reversed(Table.metadata.sorted_tables):

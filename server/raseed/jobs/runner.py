@@ -61,7 +61,6 @@ async def _run_attempt(
         logger.exception("Attempt %d for expense %s failed", job.attempt_count, job.expense_id)
         return None
     finally:
-        # Not `cancel`: a cancellation that arrives during a database call can be lost.
         stop_event.set()
         await renewal_task
 

@@ -228,9 +228,9 @@ async def test_running_job_renews_its_lease(job_id, pause_job, database, monkeyp
     monkeypatch.setattr(runner, "LEASE_RENEWAL_INTERVAL_SECONDS", 0.01)
 
     async with pause_job(job_id):
-        expire_lease(database)
+        first_expiry = get_job_column(database, "lease_expires_at")
 
-        assert await wait_until(lambda: get_job_column(database, "lease_expires_at > now()"))
+        assert await wait_until(lambda: get_job_column(database, "lease_expires_at") > first_expiry)
 
 
 async def test_worker_that_lost_its_lease_stores_nothing(
