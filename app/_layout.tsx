@@ -64,7 +64,11 @@ export default function RootLayout(): ReactElement {
               options={{ animation: "fade" }}
             />
             <Stack.Screen name="queue" />
-            <Stack.Screen name="expenses/[expenseId]/index" />
+            <Stack.Screen
+              name="expenses/[expenseId]/index"
+              // The full-screen back swipe of iOS 26 competes with panning a zoomed receipt.
+              options={{ fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen
               name="expenses/[expenseId]/move"
               options={SHEET_OPTIONS}

@@ -18,6 +18,11 @@ const LIGHT_PALETTE = {
   warningTint: "#FFF0D9",
   success: "#1C7232",
   successTint: "#E2F5E7",
+  fuel: "#D9730D",
+  materials: "#1F6FD1",
+  meals: "#C93A80",
+  transport: "#159570",
+  other: "#86868B",
   ...brand.colors.light,
 };
 
@@ -40,6 +45,11 @@ const DARK_PALETTE: Palette = {
   warningTint: "#38240A",
   success: "#30D158",
   successTint: "#0F2E18",
+  fuel: "#FFA94D",
+  materials: "#5AA9FF",
+  meals: "#F783BC",
+  transport: "#45D0A4",
+  other: "#98989D",
   ...brand.colors.dark,
 };
 

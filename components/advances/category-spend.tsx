@@ -3,65 +3,86 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { Advance } from "@/api/generated/types.gen";
-import { AmountText } from "@/components/ui/amount-text";
 import { Card } from "@/components/ui/card";
 import { CATEGORY_ICONS } from "@/components/ui/category-icons";
 import { Icon } from "@/components/ui/icon";
-import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { useCategoryTotals } from "@/hooks/use-expenses";
+import { useFormatters } from "@/hooks/use-formatters";
+import { useTheme } from "@/hooks/use-theme";
 
-/** Approved and pending spend per category. Each bar is a share of their sum. */
+/** Approved and pending spend per category, as one stacked bar with a legend in the same order. */
 export function CategorySpend({
   advance,
 }: {
   advance: Advance;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatFigure, formatMoney } = useFormatters();
   const totals = useCategoryTotals(advance.id).data ?? [];
-  const spendMinor = totals.reduce(
-    (sum, { totalMinor }) => sum + totalMinor,
-    0,
-  );
-  if (spendMinor === 0) return null;
+  if (totals.length === 0) return null;
 
   return (
     <Card style={styles.card}>
       <Text role="heading" variant="label" color="mutedText">
         {t("advances.spendByCategory")}
       </Text>
-      {totals.map(({ category, totalMinor }) => (
-        <View key={category} style={styles.category}>
-          <View style={styles.row}>
-            <Icon name={CATEGORY_ICONS[category]} size={15} color="accent" />
-            <Text variant="callout" style={styles.name}>
+      <View style={styles.bar}>
+        {totals.map(({ category, totalMinor }) => (
+          <View
+            key={category}
+            style={[
+              styles.segment,
+              { flexGrow: totalMinor, backgroundColor: colors[category] },
+            ]}
+          />
+        ))}
+      </View>
+      <View style={styles.legend}>
+        {totals.map(({ category, totalMinor }) => (
+          <View
+            key={category}
+            accessible
+            role="group"
+            aria-label={`${t(`categories.${category}`)} ${formatMoney(totalMinor, advance)}`}
+            style={styles.entry}
+          >
+            <Icon name={CATEGORY_ICONS[category]} size={14} color={category} />
+            <Text variant="detail" color="mutedText">
               {t(`categories.${category}`)}
             </Text>
-            <AmountText
-              variant="calloutStrong"
-              amountMinor={totalMinor}
-              currency={advance}
-            />
+            <Text variant="label">{formatFigure(totalMinor, advance)}</Text>
           </View>
-          <ProgressBar
-            isThin
-            fraction={totalMinor / spendMinor}
-            label={t(`categories.${category}`)}
-          />
-        </View>
-      ))}
+        ))}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10, paddingTop: 12 },
-  category: { gap: 3 },
-  row: {
+  card: { gap: 8, paddingVertical: 12 },
+  bar: {
+    flexDirection: "row",
+    gap: 2,
+    height: 8,
+    borderRadius: 4,
+    overflow: "hidden",
+  },
+  segment: { minWidth: 3 },
+  legend: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    columnGap: 8,
+    rowGap: 4,
+  },
+  entry: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    columnGap: 8,
+    columnGap: 6,
+    minWidth: "47%",
+    maxWidth: "100%",
   },
-  name: { flexGrow: 1 },
 });

@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { MAX_BAR_FONT_SCALE } from "@/components/ui/typography";
 import { ADVANCE_STATUSES } from "@/hooks/advance-filter";
+import { useSyncStatus } from "@/hooks/use-sync-status";
 import { useTheme } from "@/hooks/use-theme";
 
 type StatusFilterProps = {
@@ -22,6 +23,7 @@ export function StatusFilter({
 }: StatusFilterProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const hasSynced = useSyncStatus().lastSyncAt !== null;
   return (
     <View
       role="tablist"
@@ -30,6 +32,7 @@ export function StatusFilter({
       {ADVANCE_STATUSES.map((status) => {
         const isSelected = status === selectedStatus;
         const label = t(`advances.status.${status}`);
+        const total = hasSynced ? counts[status] : "–";
         return (
           <Touchable
             key={status}
@@ -37,7 +40,7 @@ export function StatusFilter({
             aria-selected={isSelected}
             aria-label={t("advances.countedLabel", {
               label,
-              total: counts[status],
+              total,
             })}
             onPress={() => onSelect(status)}
             style={[
@@ -50,7 +53,7 @@ export function StatusFilter({
               color={isSelected ? "onAccent" : "text"}
               isCentered
             >
-              {counts[status]}
+              {total}
             </Text>
             <Text
               variant="caption"

@@ -8,14 +8,12 @@ type ProgressBarProps = {
   /** From 0 to 1; other values are clamped. */
   fraction: number;
   label: string;
-  isThin?: boolean;
 };
 
 /** Fills from the start edge, so it is mirrored in a right-to-left layout. */
 export function ProgressBar({
   fraction,
   label,
-  isThin = false,
 }: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.min(Math.max(fraction, 0), 1) * 100;
@@ -25,7 +23,6 @@ export function ProgressBar({
       value={Math.round(percent)}
       style={{
         ...styles.track,
-        height: isThin ? 4 : 6,
         backgroundColor: colors.track,
       }}
     >
@@ -43,6 +40,7 @@ export function ProgressBar({
 const styles = StyleSheet.create({
   track: {
     flexDirection: "row",
+    height: 6,
     borderRadius: 3,
     overflow: "hidden",
   },

@@ -16,6 +16,10 @@ const GRAPHIC_PAIRS: ColorRole[][] = [
   ["accent", "track"],
   ["outline", "card"],
   ["outline", "sheet"],
+  ...["fuel", "materials", "meals", "transport", "other"].map((category) => [
+    category,
+    "card",
+  ]),
 ];
 
 describe.each(Object.entries(PALETTES))("the %s palette", (_, palette) => {

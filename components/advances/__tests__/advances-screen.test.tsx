@@ -146,6 +146,12 @@ test("a failed first sync offers a retry instead of the empty state", async () =
   expect(await findCard()).toBeVisible();
 });
 
+test("the segments show no count before the first sync", async () => {
+  services.api.setFault("GET /advances", "network_error");
+  await openList();
+  expect(await screen.findByRole("tab", { name: "Active (–)" })).toBeVisible();
+});
+
 describe("banners", () => {
   let advance;
 
