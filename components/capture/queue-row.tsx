@@ -3,8 +3,9 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DeleteButton } from "@/components/capture/delete-button";
 import { ExpenseSummary } from "@/components/capture/expense-summary";
-import { useExpenseCommands } from "@/components/capture/use-expense-commands";
+import { useRetry } from "@/components/capture/use-retry";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
@@ -38,7 +39,7 @@ function UploadProgress({ expenseId }: { expenseId: string }): ReactElement {
 function FailureDetails({ expense }: QueueRowProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { retryExpense, confirmAndDeleteExpense } = useExpenseCommands();
+  const { retryExpense } = useRetry();
   return (
     <>
       <Text variant="callout" color="danger">
@@ -54,14 +55,7 @@ function FailureDetails({ expense }: QueueRowProps): ReactElement {
           style={styles.action}
         />
         {expense.canDelete && (
-          <Button
-            variant="destructive"
-            size="small"
-            icon="trash-2"
-            label={t("review.delete")}
-            onPress={() => void confirmAndDeleteExpense(expense.id)}
-            style={styles.action}
-          />
+          <DeleteButton expenseId={expense.id} style={styles.action} />
         )}
       </View>
     </>

@@ -11,7 +11,7 @@ import {
   addedFileCountAtom,
   pendingImportCountAtom,
 } from "@/components/capture/use-capture-batch";
-import { useExpenseCommands } from "@/components/capture/use-expense-commands";
+import { useRetry } from "@/components/capture/use-retry";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Header } from "@/components/ui/header";
@@ -42,7 +42,7 @@ export function QueueScreen({
   const isOnline = useIsOnline();
   const { data: expenses, isError, refetch } = useQueue(advanceId);
   const { data: activeAdvances } = useActiveAdvances();
-  const { retryAllExpenses } = useExpenseCommands();
+  const { retryAllExpenses } = useRetry();
   const pendingImportCount = useAtomValue(pendingImportCountAtom);
   const setAddedFileCount = useSetAtom(addedFileCountAtom);
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useExpenseCommands } from "@/components/capture/use-expense-commands";
+import { DeleteButton } from "@/components/capture/delete-button";
 import { Button } from "@/components/ui/button";
 import { navigateBack } from "@/components/ui/header";
 import type { ExpenseView } from "@/db/expense-view";
@@ -21,15 +21,13 @@ export function DraftActions({
   onDeleted,
 }: DraftActionsProps): ReactElement {
   const { t } = useTranslation();
-  const { confirmAndDeleteExpense } = useExpenseCommands();
 
   async function openMoveSheet(): Promise<void> {
     if (onBeforeMove && !(await onBeforeMove())) return;
     router.push(`/expenses/${expense.id}/move`);
   }
 
-  async function deleteExpense(): Promise<void> {
-    if (!(await confirmAndDeleteExpense(expense.id))) return;
+  function leaveReview(): void {
     onDeleted?.();
     navigateBack();
   }
@@ -47,12 +45,9 @@ export function DraftActions({
         />
       )}
       {expense.canDelete && (
-        <Button
-          variant="destructive"
-          size="small"
-          icon="trash-2"
-          label={t("review.delete")}
-          onPress={deleteExpense}
+        <DeleteButton
+          expenseId={expense.id}
+          onDeleted={leaveReview}
           style={styles.action}
         />
       )}

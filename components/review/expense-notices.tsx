@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useExpenseCommands } from "@/components/capture/use-expense-commands";
+import { useRetry } from "@/components/capture/use-retry";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Paragraphs } from "@/components/ui/paragraphs";
@@ -18,7 +18,7 @@ type NoticeProps = { expense: ExpenseView };
 function FailureNotice({ expense }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { retryExpense } = useExpenseCommands();
+  const { retryExpense } = useRetry();
   // Refused values need a correction and Submit: Retry would send them again unchanged.
   const areValuesRefused =
     expense.failure?.code === "validation_failed" ||

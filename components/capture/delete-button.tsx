@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { StyleProp, ViewStyle } from "react-native";
+import { toast } from "sonner-native";
+
+import { Button } from "@/components/ui/button";
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useExpenseActions } from "@/hooks/use-expense-actions";
+import { useServices } from "@/hooks/use-services";
+
+type DeleteButtonProps = {
+  expenseId: string;
+  onDeleted?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+export function DeleteButton({
+  expenseId,
+  onDeleted,
+  style,
+}: DeleteButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { dialogs } = useServices();
+  const { deleteExpense } = useExpenseActions();
+  const getErrorMessage = useErrorMessage();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await dialogs.confirm({
+      title: t("review.deleteTitle"),
+      message: t("review.deleteMessage"),
+      confirmLabel: t("review.delete"),
+      cancelLabel: t("common.cancel"),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    try {
+      await deleteExpense(expenseId);
+      onDeleted?.();
+    } catch (error) {
+      toast.error(getErrorMessage(error));
+    }
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      size="small"
+      icon="trash-2"
+      label={t("review.delete")}
+      onPress={confirmDeletion}
+      style={style}
+    />
+  );
+}

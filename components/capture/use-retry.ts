@@ -1,0 +1,25 @@
+import { toast } from "sonner-native";
+
+import { useErrorMessage } from "@/hooks/use-error-message";
+import { useExpenseActions } from "@/hooks/use-expense-actions";
+
+type RetryActions = {
+  retryExpense: (expenseId: string) => void;
+  retryAllExpenses: (advanceId?: string) => void;
+};
+
+/** Retry actions for buttons: each reports its own failure in a toast. */
+export function useRetry(): RetryActions {
+  const { retryExpense, retryAllExpenses } = useExpenseActions();
+  const getErrorMessage = useErrorMessage();
+
+  function showError(error: unknown): void {
+    toast.error(getErrorMessage(error));
+  }
+
+  return {
+    retryExpense: (expenseId) => void retryExpense(expenseId).catch(showError),
+    retryAllExpenses: (advanceId) =>
+      void retryAllExpenses(advanceId).catch(showError),
+  };
+}
