@@ -8,11 +8,12 @@ import numpy as np
 from cv2.typing import MatLike
 from PIL import ExifTags, Image, ImageOps
 
+from raseed.extraction.memory import release_free_memory
 from raseed.extraction.result import UnreadableFileError
 
 MAX_SOURCE_PIXEL_COUNT = 64 * 1024 * 1024
 MAX_DECODED_PIXEL_COUNT = 13_000_000
-STRIP_PIXEL_COUNT = 1_000_000
+STRIP_PIXEL_COUNT = 200_000
 WHITE = 255
 
 # Throughput comes from worker processes, so each one stays on a single thread.
@@ -22,8 +23,7 @@ cv2.setNumThreads(1)
 def decode_image(content: bytes) -> MatLike:
     try:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as source:
-            if source.width * source.height > MAX_SOURCE_PIXEL_COUNT:
-                raise UnreadableFileError(f"image size {source.size} exceeds the pixel limit")
+            reserve_image_memory(*source.size)
             factor = _get_reduction_factor(source)
             source.draft("L", (max(1, source.width // factor), max(1, source.height // factor)))
             image = _reduce_to_grayscale(source)
@@ -32,6 +32,14 @@ def decode_image(content: bytes) -> MatLike:
         raise UnreadableFileError(f"cannot decode the image: {error}") from error
     image.getexif()[ExifTags.Base.Orientation] = orientation
     return np.asarray(ImageOps.exif_transpose(image))
+
+
+def reserve_image_memory(width: int, height: int) -> None:
+    """Prepare to decode an image of this size, or raise UnreadableFileError if it is too large."""
+    if width * height > MAX_SOURCE_PIXEL_COUNT:
+        raise UnreadableFileError(f"image size {width} x {height} exceeds the pixel limit")
+    if width * height > MAX_DECODED_PIXEL_COUNT:
+        release_free_memory()
 
 
 def resize_image(image: MatLike, width: float, height: float) -> MatLike:

@@ -7,8 +7,10 @@ from io import BytesIO
 
 import numpy as np
 import pypdfium2 as pdfium
+import pypdfium2.raw as pdfium_c
 from cv2.typing import MatLike
 
+from raseed.extraction.images import reserve_image_memory
 from raseed.extraction.result import UnreadableFileError
 
 MAX_PAGE_COUNT = 10
@@ -33,6 +35,8 @@ def iterate_pages(document: pdfium.PdfDocument) -> Iterator[pdfium.PdfPage]:
     """Yield one open page at a time: an open page keeps its decoded images in memory."""
     for page in document:
         with closing(page):
+            for image in page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE]):
+                reserve_image_memory(*image.get_px_size())
             yield page
 
 

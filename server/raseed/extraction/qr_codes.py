@@ -12,6 +12,7 @@ from cv2.typing import MatLike
 from raseed.extraction.images import WHITE, scale_image
 from raseed.extraction.qr_grid import rectify_region, redraw_code
 
+QR_FORMATS = zxingcpp.BarcodeFormats(zxingcpp.QRCodeModel2)
 SEARCH_PIXEL_COUNT = 1_000_000
 # Closing by these widths, in pixels of the search image, merges the modules of a code.
 CLOSING_SIZES = (5, 11, 21)
@@ -21,7 +22,7 @@ MAX_REGION_ASPECT_RATIO = 1.4
 INK_SAMPLE_SIZE = 64
 MIN_INK_COVERAGE = 0.25
 MIN_ROW_INK_COVERAGE = 0.1
-MAX_REGION_COUNT = 6
+MAX_REGION_COUNT = 12
 ENHANCED_SIZES = (420, 700)
 UNSHARP_MASKS = ((0.008, 1.5), (0.016, 3.0))  # Radius as a fraction of the size, and amount.
 
@@ -29,13 +30,14 @@ UNSHARP_MASKS = ((0.008, 1.5), (0.016, 3.0))  # Radius as a fraction of the size
 def read_qr_payloads(image: MatLike) -> Iterator[str]:
     """Yield the text of each code. Damaged codes come last, so a caller can stop before them."""
     barcodes = zxingcpp.read_barcodes(
-        image, formats=zxingcpp.QRCodeModel2, return_errors=True, try_denoise=True
+        image, formats=QR_FORMATS, return_errors=True, try_denoise=True
     )
     yield from (barcode.text for barcode in barcodes if barcode.valid)
 
     decoded_regions = [_get_corners(barcode) for barcode in barcodes if barcode.valid]
     regions = [_get_corners(barcode) for barcode in barcodes if not barcode.valid]
-    for corners in [*regions, *_find_square_regions(image)][:MAX_REGION_COUNT]:
+    regions += sorted(_find_square_regions(image), key=cv2.contourArea, reverse=True)
+    for corners in regions[:MAX_REGION_COUNT]:
         center = corners.mean(axis=0).tolist()
         if any(cv2.pointPolygonTest(region, center, False) > 0 for region in decoded_regions):
             continue
@@ -93,9 +95,7 @@ def _decode_region(image: MatLike, corners: MatLike) -> str | None:
 
 
 def _decode_code(image: MatLike, *, is_pure: bool) -> str | None:
-    barcode = zxingcpp.read_barcode(
-        image, formats=zxingcpp.QRCodeModel2, try_invert=False, is_pure=is_pure
-    )
+    barcode = zxingcpp.read_barcode(image, formats=QR_FORMATS, try_invert=False, is_pure=is_pure)
     return barcode.text if barcode else None
 
 

@@ -1,36 +1,97 @@
-"""Reads a page: detects its text boxes and recognizes each one."""
+"""Reads a page: detects its text, finds which way is up, and recognizes each box."""
 
 import math
+from collections.abc import Sequence
+from dataclasses import replace
+from heapq import nlargest
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from raseed.extraction.images import resize_image
 from raseed.extraction.lines import TextLine
-from raseed.extraction.ocr.models import DETECTOR_PATH, LATIN_RECOGNIZER_PATH, load_model, run_model
+from raseed.extraction.ocr.arabic import draft_transcript
+from raseed.extraction.ocr.boxes import TextBox, crop_box, get_page_angle
+from raseed.extraction.ocr.ctc import Transcript
+from raseed.extraction.ocr.deskew import deskew_boxes
+from raseed.extraction.ocr.detection import detect_boxes
+from raseed.extraction.ocr.recognition import recognize_crops
+from raseed.extraction.text_order import convert_to_logical_order
+
+FIRST_PASS_PIXEL_COUNT = 300_000
+MAX_DETECTION_PIXEL_COUNT = 1_400_000
+# Heights of the smaller text boxes, in pixels of the detector's input.
+MIN_BOX_HEIGHT = 15
+TARGET_BOX_HEIGHT = 21
+MIN_BOX_COUNT = 8
+MAX_BOX_COUNT = 600
+ORIENTATION_SAMPLE_SIZE = 8
 
 
 def recognize_page(image: MatLike, page_index: int = 0) -> list[TextLine]:
-    scale = min(1, math.sqrt((1_200_000 if image.size > 5_000_000 else 500_000) / image.size))
-    height, width = (max(32, round(side * scale / 32) * 32) for side in image.shape)
-    probabilities = run_model(DETECTOR_PATH, resize_image(image, width, height))[0]
-    _, _, statistics, _ = cv2.connectedComponentsWithStats((probabilities > 0.3).astype(np.uint8))
-    metadata = load_model(LATIN_RECOGNIZER_PATH).get_modelmeta().custom_metadata_map
-    alphabet = ["", *metadata["character"].split("\n"), " "]
-    scale_x, scale_y = image.shape[1] / width, image.shape[0] / height
-    lines = []
-    for x, y, box_width, box_height, area in statistics[1:].tolist():
-        margin = 0.9 * area / (box_width + box_height) + 0.5
-        left, right = max(0, int((x - margin) * scale_x)), int((x + box_width + margin) * scale_x)
-        top, bottom = max(0, int((y - margin) * scale_y)), int((y + box_height + margin) * scale_y)
-        crop = image[top:bottom, left:right]
-        crop = resize_image(crop, max(16, 40 * crop.shape[1] / crop.shape[0]), 48)
-        frames = run_model(LATIN_RECOGNIZER_PATH, crop)
-        labels = frames.argmax(axis=1)
-        is_kept = (labels != 0) & (np.diff(labels, prepend=0) != 0)
-        text = "".join(alphabet[label] for label in labels[is_kept]).strip()
-        if text:
-            confidence = float(frames[is_kept].max(axis=1).mean())
-            lines.append(TextLine(text, left, top, right, bottom, confidence, page_index))
-    return lines
+    """Return the lines of the grayscale `image`, from top to bottom."""
+    image, boxes = _detect_horizontal_text(image)
+    if not boxes:
+        return []
+    page_angle = get_page_angle(boxes)
+    if _is_upside_down(image, boxes):
+        page_angle += math.pi
+        boxes = [replace(box, angle=box.angle + math.pi) for box in boxes]
+
+    transcripts = recognize_crops([crop_box(image, box) for box in boxes])
+    lines = [
+        _create_line(transcript, box, page_index)
+        for transcript, box in zip(transcripts, deskew_boxes(boxes, page_angle), strict=True)
+    ]
+    return sorted((line for line in lines if line.text), key=lambda line: line.center_y)
+
+
+def _detect_horizontal_text(image: MatLike) -> tuple[MatLike, list[TextBox]]:
+    """Detect at low resolution, and again if the text turns out to be small or sideways."""
+    first_scale = math.sqrt(FIRST_PASS_PIXEL_COUNT / image.size)
+    boxes = detect_boxes(image, first_scale)
+    scale = min(
+        _get_required_scale(boxes, first_scale), math.sqrt(MAX_DETECTION_PIXEL_COUNT / image.size)
+    )
+    is_sideways = abs(get_page_angle(boxes)) > math.pi / 4
+    if is_sideways:
+        image = cv2.rotate(image, cv2.ROTATE_90_CLOCKWISE)
+    if is_sideways or scale > first_scale:
+        boxes = detect_boxes(image, scale)
+    return image, nlargest(MAX_BOX_COUNT, boxes, key=lambda box: box.width)
+
+
+def _get_required_scale(boxes: Sequence[TextBox], scale: float) -> float:
+    if len(boxes) < MIN_BOX_COUNT:
+        return math.inf
+    box_height = float(np.quantile([box.height for box in boxes], 0.3))
+    return scale if box_height * scale >= MIN_BOX_HEIGHT else TARGET_BOX_HEIGHT / box_height
+
+
+def _is_upside_down(image: MatLike, boxes: Sequence[TextBox]) -> bool:
+    longest_boxes = nlargest(ORIENTATION_SAMPLE_SIZE, boxes, key=lambda box: box.aspect_ratio)
+    crops = [crop_box(image, box) for box in longest_boxes]
+    rotated_crops = [cv2.rotate(crop, cv2.ROTATE_180) for crop in crops]
+    return _score_legibility(rotated_crops) > _score_legibility(crops)
+
+
+def _score_legibility(crops: Sequence[MatLike]) -> float:
+    """Count the characters, discounting steeply those of low probability."""
+    return sum(
+        character.probability**4
+        for crop in crops
+        for character in draft_transcript(crop).characters
+        if character.text.isalnum()
+    )
+
+
+def _create_line(transcript: Transcript, box: TextBox, page_index: int) -> TextLine:
+    return TextLine(
+        text=convert_to_logical_order(transcript.text).strip(),
+        left=box.center_x - box.width / 2,
+        top=box.center_y - box.height / 2,
+        right=box.center_x + box.width / 2,
+        bottom=box.center_y + box.height / 2,
+        confidence=min(transcript.confidence, transcript.digit_confidence),
+        page_index=page_index,
+    )

@@ -1,0 +1,51 @@
+"""Chooses the recognizers for each crop of a page.
+
+Our Arabic recognizer drafts every crop, at a tenth of the cost of PP-OCR's. The draft tells which
+scripts the crop holds, where they are, and how many characters there are.
+"""
+
+import re
+from collections.abc import Sequence
+
+from cv2.typing import MatLike
+
+from raseed.extraction.ocr.arabic import draft_transcript, refine_transcript
+from raseed.extraction.ocr.arabic_correction import correct_arabic_words
+from raseed.extraction.ocr.ctc import Transcript
+from raseed.extraction.ocr.latin import can_replace_draft, recognize_latin_text, reread_latin_spans
+
+ARABIC_CHARACTER_PATTERN = re.compile("[ء-ي٠-٩]")
+ARABIC_WORD_PATTERN = re.compile("[ء-ي]{4,}")
+MIN_ARABIC_LINE_COUNT = 2
+MIN_RELIABLE_CONFIDENCE = 0.85
+
+
+def recognize_crops(crops: Sequence[MatLike]) -> list[Transcript]:
+    drafts = [draft_transcript(crop) for crop in crops]
+    if not _has_arabic_text(drafts):
+        return list(map(recognize_latin_text, crops, drafts))
+    refined_drafts = [
+        refine_transcript(crop, draft) if ARABIC_CHARACTER_PATTERN.search(draft.text) else draft
+        for crop, draft in zip(crops, drafts, strict=True)
+    ]
+    return list(map(_reread_latin_text, crops, correct_arabic_words(crops, refined_drafts)))
+
+
+def _has_arabic_text(drafts: Sequence[Transcript]) -> bool:
+    """Handwriting and logos also yield Arabic letters, but with low confidence."""
+    arabic_line_count = sum(
+        draft.confidence >= MIN_RELIABLE_CONFIDENCE
+        for draft in drafts
+        if ARABIC_WORD_PATTERN.search(draft.text)
+    )
+    return arabic_line_count >= MIN_ARABIC_LINE_COUNT
+
+
+def _reread_latin_text(crop: MatLike, draft: Transcript) -> Transcript:
+    if not ARABIC_CHARACTER_PATTERN.search(draft.text):
+        return recognize_latin_text(crop, draft)
+    if draft.confidence < MIN_RELIABLE_CONFIDENCE and not ARABIC_WORD_PATTERN.search(draft.text):
+        transcript = recognize_latin_text(crop, draft)
+        if can_replace_draft(transcript, draft):
+            return transcript
+    return reread_latin_spans(crop, draft)

@@ -1,0 +1,1 @@
+"""Trains the Arabic line recognizer on rendered text."""
