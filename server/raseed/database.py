@@ -7,6 +7,7 @@ from sqlalchemy import CursorResult, Executable, NullPool, exc
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from raseed.connection_pool import FairQueuePool
 from raseed.settings import DatabaseSettings, Settings
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -21,7 +22,12 @@ SessionFactory = async_sessionmaker[AsyncSession]
 def create_pooled_engine(settings: Settings) -> AsyncEngine:
     return _create_engine(
         settings,
-        {"pool_size": settings.database_pool_size, "max_overflow": 0, "pool_pre_ping": True},
+        {
+            "poolclass": FairQueuePool,
+            "pool_size": settings.database_pool_size,
+            "max_overflow": 0,
+            "pool_pre_ping": True,
+        },
     )
 
 
