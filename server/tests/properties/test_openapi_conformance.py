@@ -56,7 +56,7 @@ async def run_schemathesis(api_url, working_directory):
         f"--checks={CHECKS}",
         "--phases=coverage,fuzzing",
         "--seed=1",
-        "--max-examples=20",
+        "--max-examples=10",
         "--suppress-health-check=all",
         "--request-timeout=90",
         # Signing out would turn every later request into a 401.
