@@ -1,6 +1,7 @@
 """Finds the printed amounts and gives each the role that its label states."""
 
 import re
+from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass, replace
 from decimal import Decimal
@@ -27,6 +28,7 @@ from raseed.extraction.parsing.sections import (
 from raseed.extraction.parsing.text import count_letters
 
 MAX_TAX_RATE = Decimal(30)
+MAX_TAX_RATE_COUNT = 5
 # A larger number without decimals is an identifier or a phone number.
 MAX_INTEGER_AMOUNT = 10**7
 PRICE_ENDING_PATTERN = re.compile(r"[.,] ?[0-9]{2,3}\D{0,5}$")
@@ -71,9 +73,9 @@ def is_plausible_tax(total: Decimal, tax: Decimal) -> bool:
 def _find_possible_tax_rates(layout: Layout) -> set[Decimal]:
     other_row_indexes = find_suggested_tip_rows(layout) | find_surcharge_and_discount_rows(layout)
     cells = (cell for cell in layout.cells if cell.row_index not in other_row_indexes)
-    return {
-        rate for cell in cells for rate in find_percentages(cell.text) if 0 < rate <= MAX_TAX_RATE
-    }
+    rates = (rate for cell in cells for rate in find_percentages(cell.text))
+    counts = Counter(rate for rate in rates if 0 < rate <= MAX_TAX_RATE)
+    return {rate for rate, _ in counts.most_common(MAX_TAX_RATE_COUNT)}
 
 
 def _iterate_amounts(layout: Layout, currency_exponent: int) -> Iterator[Amount]:

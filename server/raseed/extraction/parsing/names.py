@@ -120,6 +120,8 @@ def _is_continuation(layout: Layout, start: Name, name: Name) -> bool:
     upper, lower = start.cells[-1].line, name.cells[0].line
     if not has_same_style(upper, lower) or lower.top - upper.bottom > MAX_LINE_GAP * lower.height:
         return False
+    if NOT_NAMES.occurs_in(name.cells[0].key):  # "Company No 12345"
+        return False
     if start.text.endswith("&") or CONTINUATION_PATTERN.match(name.text):
         return True
     cells = (*start.cells, *name.cells)

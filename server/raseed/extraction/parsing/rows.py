@@ -13,6 +13,9 @@ MAX_WORD_GAP = 0.7
 MAX_OVERLAP = 1.5
 MAX_HEIGHT_RATIO = 1.4
 OPEN_ROW_COUNT = 2
+# Far above any real page. They bound the quadratic steps on a malformed text layer.
+MAX_LINE_LENGTH = 300
+MAX_ROW_LINE_COUNT = 30
 # OCR reads specks, rules and logos as punctuation or as a single letter.
 CONTENT_PATTERN = re.compile(r"[0-9#$€£]|\w.*\w")
 
@@ -21,7 +24,7 @@ def group_rows(lines: Iterable[TextLine]) -> list[list[TextLine]]:
     """Return rows from top to bottom, each from left to right, with normalized text."""
     rows: list[list[TextLine]] = []
     for raw_line in sorted(lines, key=lambda line: (line.page_index, line.center_y)):
-        line = replace(raw_line, text=normalize_text(raw_line.text))
+        line = replace(raw_line, text=normalize_text(raw_line.text)[:MAX_LINE_LENGTH])
         if line.height <= 0 or not CONTENT_PATTERN.search(line.text):
             continue
         open_rows = reversed(rows[-OPEN_ROW_COUNT:])
@@ -47,7 +50,8 @@ def _belongs_to_row(line: TextLine, row: list[TextLine]) -> bool:
     neighbor = max(row, key=lambda other: measure_horizontal_overlap(line, other))
     height = min(line.height, neighbor.height)
     return (
-        line.page_index == neighbor.page_index
+        len(row) < MAX_ROW_LINE_COUNT
+        and line.page_index == neighbor.page_index
         and line.center_y - neighbor.center_y < MAX_ROW_OFFSET * height
         and measure_horizontal_overlap(line, neighbor) < MAX_OVERLAP * height
     )
