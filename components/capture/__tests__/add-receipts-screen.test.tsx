@@ -170,6 +170,7 @@ describe("refused files", () => {
         new Promise((_resolve, reject) => (rejectImport = reject)),
       );
     await addReceipts(scenario, ["receipt.jpg"]);
+    await screen.findByText("Add more");
     await pressButton("Back");
 
     await act(async () => rejectImport(new FileError("unreadable")));

@@ -108,10 +108,11 @@ describe("leaving a changed review", () => {
   test("a failed save is reported and keeps the form", async () => {
     await openReview(scenario);
     await typeText("Total", "250");
-    await screen.findByLabelText("Receipt image");
-    jest
-      .spyOn(scenario.sqlConnection, "run")
-      .mockRejectedValueOnce(new Error("database or disk is full"));
+    const { execute } = scenario.sqlConnection;
+    scenario.sqlConnection.execute = async (sql, parameters) => {
+      if (sql.startsWith('insert into "outbox')) throw new Error("disk full");
+      return execute(sql, parameters);
+    };
 
     await pressButton("Save draft");
 
