@@ -1,5 +1,3 @@
-export type BiometricKind = "face" | "fingerprint";
-
 /** "unavailable" means no sensor, no enrolled biometric, or no permission. */
 export type BiometricResult =
   "success" | "failed" | "cancelled" | "locked_out" | "unavailable";
@@ -10,8 +8,7 @@ export interface BiometricPrompt {
 }
 
 export interface Biometrics {
-  /** Resolves to null when no biometric is enrolled. */
-  getEnrolledKind(): Promise<BiometricKind | null>;
+  isEnrolled(): Promise<boolean>;
   /** Shows the system prompt, which never accepts the device passcode. */
   authenticate(prompt: BiometricPrompt): Promise<BiometricResult>;
 }

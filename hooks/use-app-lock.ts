@@ -9,22 +9,28 @@ const BACKGROUND_TIMEOUT_MS = 5 * 60_000;
 /** Android runs a picker as another app. The timeout is finite because a phone can be left in a picker. */
 const ANDROID_PICKER_TIMEOUT_MS = 30 * 60_000;
 
-type AppLock = {
+type AppLockState = {
   isLocked: boolean;
   /** True while the app switcher could show a signed-in screen. */
   needsPrivacyCover: boolean;
+  /** Changes whenever the session ends while the app is locked. */
+  contentKey: number;
   unlockApp: () => void;
 };
 
-export function useAppLock(isSystemPromptOpen: () => boolean): AppLock {
+export function useAppLock(isSystemPromptOpen: () => boolean): AppLockState {
   const { appState, clock } = useServices();
   const isSignedIn = useSession().status === "signed_in";
   const canLock = useSettings().isBiometricEnabled && isSignedIn;
   const [isLocked, setIsLocked] = useState(canLock);
   const [isInForeground, setIsInForeground] = useState(true);
+  const [contentKey, setContentKey] = useState(0);
 
   // The sign-in code that follows an ended session replaces the biometric.
-  if (isLocked && !canLock) setIsLocked(false);
+  if (isLocked && !canLock) {
+    setIsLocked(false);
+    setContentKey(contentKey + 1);
+  }
 
   useEffect(() => {
     let background: { startMs: number; timeoutMs: number } | null = null;
@@ -56,6 +62,7 @@ export function useAppLock(isSystemPromptOpen: () => boolean): AppLock {
   return {
     isLocked,
     needsPrivacyCover: isSignedIn && !isInForeground,
+    contentKey,
     unlockApp: () => setIsLocked(false),
   };
 }

@@ -21,8 +21,8 @@ export function useBiometricPrompt(): () => Promise<BiometricResult> {
 export function useIsBiometricEnrolled(): boolean | undefined {
   const { appState, biometrics } = useServices();
   const { data, isPending, refetch } = useQuery({
-    queryKey: ["biometric-kind"],
-    queryFn: () => biometrics.getEnrolledKind(),
+    queryKey: ["biometric-enrollment"],
+    queryFn: () => biometrics.isEnrolled(),
   });
 
   useEffect(

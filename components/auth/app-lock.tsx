@@ -32,7 +32,7 @@ export function AppLock({
   isSystemPromptOpen,
   children,
 }: AppLockProps): ReactElement {
-  const { isLocked, needsPrivacyCover, unlockApp } =
+  const { isLocked, needsPrivacyCover, contentKey, unlockApp } =
     useAppLock(isSystemPromptOpen);
   const [wasUnlocked, setWasUnlocked] = useState(!isLocked);
   if (!isLocked && !wasUnlocked) setWasUnlocked(true);
@@ -41,6 +41,8 @@ export function AppLock({
   return (
     <>
       <View
+        // A mounted native stack would show the locked screen during its transition to Sign-in.
+        key={contentKey}
         aria-hidden={isCovered}
         collapsable={false}
         style={[styles.content, isLocked && styles.hidden]}

@@ -34,7 +34,7 @@ export async function createBrowserServices(): Promise<Services> {
     ...createConnectivity(apiUrl),
     appState,
     biometrics: {
-      getEnrolledKind: async () => "fingerprint",
+      isEnrolled: async () => true,
       authenticate: async () =>
         switches.getValue().isBiometricFailing ? "failed" : "success",
     },

@@ -1,11 +1,7 @@
-import type {
-  BiometricKind,
-  BiometricResult,
-  Biometrics,
-} from "@/device/biometrics";
+import type { BiometricResult, Biometrics } from "@/device/biometrics";
 
 export interface FakeBiometrics extends Biometrics {
-  enrolledKind: BiometricKind | null;
+  hasEnrollment: boolean;
   /** The results of the next prompts, in order. */
   nextResults: BiometricResult[];
   /** The result once `nextResults` is empty. */
@@ -15,13 +11,13 @@ export interface FakeBiometrics extends Biometrics {
 
 export function createFakeBiometrics(): FakeBiometrics {
   const biometrics: FakeBiometrics = {
-    enrolledKind: "fingerprint",
+    hasEnrollment: true,
     nextResults: [],
     defaultResult: "success",
     promptCount: 0,
-    getEnrolledKind: async () => biometrics.enrolledKind,
+    isEnrolled: async () => biometrics.hasEnrollment,
     async authenticate() {
-      if (biometrics.enrolledKind === null) {
+      if (!biometrics.hasEnrollment) {
         return "unavailable";
       }
       biometrics.promptCount += 1;

@@ -1,35 +1,20 @@
-import {
-  authenticateAsync,
-  AuthenticationType,
-  isEnrolledAsync,
-  supportedAuthenticationTypesAsync,
-  type LocalAuthenticationError,
-} from "expo-local-authentication";
+import { authenticateAsync, isEnrolledAsync } from "expo-local-authentication";
 
 import type { BiometricResult, Biometrics } from "../biometrics";
 
 // Every other error ends the prompt without a verdict on the biometric.
-const RESULT_BY_ERROR: Partial<
-  Record<LocalAuthenticationError, BiometricResult>
-> = {
+const RESULT_BY_ERROR: Partial<Record<string, BiometricResult>> = {
   authentication_failed: "failed",
   lockout: "locked_out",
+  // Face ID in Expo Go. The module's error type omits this code.
+  missing_usage_description: "unavailable",
   not_available: "unavailable",
   not_enrolled: "unavailable",
   passcode_not_set: "unavailable",
 };
 
 export const biometrics: Biometrics = {
-  async getEnrolledKind() {
-    if (!(await isEnrolledAsync())) {
-      return null;
-    }
-    // Android lists its sensors, but not which of them is enrolled.
-    const sensors = await supportedAuthenticationTypesAsync();
-    return sensors.includes(AuthenticationType.FINGERPRINT)
-      ? "fingerprint"
-      : "face";
-  },
+  isEnrolled: isEnrolledAsync,
   async authenticate({ message, cancelLabel }) {
     const result = await authenticateAsync({
       promptMessage: message,

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { Platform } from "react-native";
+import { ScreenStack } from "react-native-screens";
 
 import {
   createFakeServices,
@@ -72,7 +73,7 @@ describe("Biometric offer", () => {
   });
 
   test("is not shown on a phone with no enrolled biometric", async () => {
-    services.biometrics.enrolledKind = null;
+    services.biometrics.hasEnrollment = false;
     launchApp();
     expect(await findAdvancesList()).toBeVisible();
   });
@@ -158,7 +159,7 @@ describe("Unlock", () => {
   });
 
   test("a code can replace a biometric that was removed from the phone", async () => {
-    services.biometrics.enrolledKind = null;
+    services.biometrics.hasEnrollment = false;
     launchApp();
     await screen.findByText(/Set up a fingerprint or face/);
     await pressButton("Use a code instead");
@@ -225,6 +226,21 @@ describe("Leaving the app", () => {
   test("the app switcher shows no balance", async () => {
     await act(async () => services.appState.setStatus("inactive"));
     expect(screen.queryAllByText(/5,000/)).toEqual([]);
+  });
+
+  test("Sign-in opens from the lock in a new stack, with no transition from a balance", async () => {
+    await leaveApp(5 * MINUTE_MS);
+    const lockedStack = screen.UNSAFE_getByType(ScreenStack);
+    await pressButton("Use a code instead");
+    await screen.findByRole("button", { name: "Send code" });
+    expect(screen.UNSAFE_getByType(ScreenStack) === lockedStack).toBe(false);
+  });
+
+  test("a session that expires in the background asks for a code", async () => {
+    await leaveApp(31 * 24 * 60 * MINUTE_MS);
+    expect(
+      await screen.findByText("Your session has ended. Sign in again."),
+    ).toBeVisible();
   });
 
   test("typed text survives the lock", async () => {

@@ -124,7 +124,7 @@ describe("biometric unlock", () => {
   });
 
   test("without an enrolled biometric the switch is disabled, with the remedy", async () => {
-    services.biometrics.enrolledKind = null;
+    services.biometrics.hasEnrollment = false;
     await openSettings();
     await screen.findByText(/Set up a fingerprint or face/);
     expect(screen.getByRole("switch")).toBeDisabled();

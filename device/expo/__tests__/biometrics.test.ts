@@ -1,36 +1,15 @@
-import {
-  authenticateAsync,
-  AuthenticationType,
-  isEnrolledAsync,
-  supportedAuthenticationTypesAsync,
-} from "expo-local-authentication";
+import { authenticateAsync, isEnrolledAsync } from "expo-local-authentication";
 
 import { biometrics } from "../biometrics";
 
 jest.mock("expo-local-authentication");
 
-const { FACIAL_RECOGNITION, FINGERPRINT } = AuthenticationType;
 const PROMPT = { message: "Unlock", cancelLabel: "Cancel" };
 
-test.each([
-  ["a face sensor", "face", [FACIAL_RECOGNITION]],
-  ["a fingerprint sensor", "fingerprint", [FINGERPRINT]],
-  ["both sensors", "fingerprint", [FACIAL_RECOGNITION, FINGERPRINT]],
-])(
-  "the kind on a phone with %s is %s",
-  async (_name, expectedKind, sensors) => {
-    isEnrolledAsync.mockResolvedValue(true);
-    supportedAuthenticationTypesAsync.mockResolvedValue(sensors);
-
-    expect(await biometrics.getEnrolledKind()).toBe(expectedKind);
-  },
-);
-
-test("the kind is null when the sensor has no enrolled biometric", async () => {
+test("a phone without an enrolled biometric is not enrolled", async () => {
   isEnrolledAsync.mockResolvedValue(false);
-  supportedAuthenticationTypesAsync.mockResolvedValue([FINGERPRINT]);
 
-  expect(await biometrics.getEnrolledKind()).toBeNull();
+  expect(await biometrics.isEnrolled()).toBe(false);
 });
 
 test("a recognized biometric is a success", async () => {
@@ -45,6 +24,7 @@ test.each([
   ["not_enrolled", "unavailable"],
   ["not_available", "unavailable"],
   ["passcode_not_set", "unavailable"],
+  ["missing_usage_description", "unavailable"],
   ["user_cancel", "cancelled"],
   ["system_cancel", "cancelled"],
   ["app_cancel", "cancelled"],
