@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "@/components/ui/text";
+import { Input } from "@/components/ui/text-field";
 import { MAX_BAR_FONT_SCALE } from "@/components/ui/typography";
 import { useLanguage } from "@/hooks/use-language";
 import { useTheme } from "@/hooks/use-theme";
@@ -70,7 +71,8 @@ export function CodeInput({
           </View>
         ))}
       </View>
-      <TextInput
+      {/* `caretHidden` must stay unset: it disables the paste menu on Android. */}
+      <Input
         aria-label={t("auth.codeLabel")}
         value={code}
         onChangeText={(text) => onChange(parseCode(text, code))}
@@ -78,7 +80,7 @@ export function CodeInput({
         autoFocus
         autoComplete="one-time-code"
         inputMode="numeric"
-        caretHidden
+        isLeftToRight
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -95,6 +97,12 @@ const styles = StyleSheet.create({
     borderRadius: 12,
     borderWidth: 1.5,
   },
-  // iOS sends no touches, and so shows no paste menu, to a view with an opacity below 0.01.
-  input: { opacity: 0.02, color: "transparent" },
+  input: {
+    // iOS sends no touches, and so shows no paste menu, to a view with an opacity below 0.01.
+    opacity: 0.02,
+    color: "transparent",
+    // Every tap is then to the right of the text, which puts the caret after the last digit.
+    fontSize: 1,
+    textAlign: "left",
+  },
 });

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 
 import { brand } from "@/branding/brand";
 import { Prompt } from "@/components/auth/prompt";
@@ -49,6 +50,8 @@ export function SignInScreen(): ReactElement {
       return;
     }
     clearFailure();
+    // On Android, a screen that mounts with the keyboard open receives no event to avoid it.
+    Keyboard.dismiss();
     codeRequest.mutate(identifier, {
       onSuccess: () => router.navigate("/verify-code"),
       onError: reportFailure,

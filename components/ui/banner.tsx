@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { type Tone, TONE_ROLES, useTheme } from "@/hooks/use-theme";
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
@@ -34,6 +35,7 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
+  useAnnouncement(tone === "danger" || tone === "warning" ? title : undefined);
   const { foreground, background } = TONE_ROLES[tone];
   const style = [styles.banner, { backgroundColor: colors[background] }];
   const summary = (
@@ -61,7 +63,7 @@ export function Banner({
   }
   return (
     <View style={style}>
-      <View accessible role="alert" aria-live="polite">
+      <View accessible role="alert">
         {summary}
       </View>
       {children}

@@ -47,7 +47,7 @@ export function LoadingState(): ReactElement {
   return (
     <View style={styles.container}>
       <ActivityIndicator
-        aria-label={t("common.loading")}
+        accessibilityLabel={t("common.loading")}
         size="large"
         color={colors.accent}
       />

@@ -11,6 +11,7 @@ import {
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "@/components/ui/typography";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLanguage } from "@/hooks/use-language";
 import { type ColorRole, useTheme } from "@/hooks/use-theme";
 
@@ -83,6 +84,7 @@ export function FieldFrame(props: FieldFrameProps): ReactElement {
     children,
   } = props;
   const { colors } = useTheme();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, containerStyle]}>
       <View style={styles.labelRow}>
@@ -107,7 +109,6 @@ export function FieldFrame(props: FieldFrameProps): ReactElement {
           <Icon name="alert-circle" size={14} color="danger" />
           <Text
             role="alert"
-            aria-live="polite"
             variant="detail"
             color="danger"
             style={styles.shrink}

@@ -33,6 +33,10 @@ export function Text({
   const textStyle = TEXT_STYLES[variant];
   return (
     <NativeText
+      // Unlike View, React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={
+        props["aria-live"] === "polite" ? "polite" : undefined
+      }
       maxFontSizeMultiplier={Math.min(
         MAX_FONT_SCALE,
         MAX_FONT_SIZE / textStyle.fontSize,

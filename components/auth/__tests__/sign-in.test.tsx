@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import {
   createFakeServices,
@@ -16,6 +17,7 @@ let services: FakeServices;
 let employee;
 
 beforeEach(async () => {
+  AccessibilityInfo.announceForAccessibility.mockClear();
   services = await createFakeServices();
   employee = services.api.finance.addEmployee({ email: EMAIL, phone: PHONE });
 });
@@ -56,6 +58,21 @@ describe("Sign-in", () => {
   test("refuses an identifier that is not an employee's", async () => {
     await sendCode("stranger@example.com");
     expect(await screen.findByText("Not an employee account")).toBeVisible();
+  });
+
+  test("a screen reader announces the field's error", async () => {
+    await sendCode("stranger@example.com");
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "Not an employee account",
+      ),
+    );
+  });
+
+  test("closes the keyboard before Code entry opens", async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, "dismiss");
+    await openCodeEntry();
+    expect(dismissKeyboard).toHaveBeenCalled();
   });
 
   test("an empty identifier sends no request", async () => {
@@ -103,6 +120,22 @@ describe("Code entry", () => {
     enterCode("01");
     enterCode(`01${services.api.getSignInCode(EMAIL)}`);
     expect(await findBiometricOffer()).toBeVisible();
+  });
+
+  test("the input keeps its caret, which Android's paste menu requires", () => {
+    expect(screen.getByLabelText("Verification code")).not.toHaveProp(
+      "caretHidden",
+      true,
+    );
+  });
+
+  test("a screen reader announces a wrong code", async () => {
+    enterCode("000000");
+    await waitFor(() =>
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+        "That code is wrong or has expired.",
+      ),
+    );
   });
 
   test("keeps the code for a retry after a network error", async () => {
