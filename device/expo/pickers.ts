@@ -14,6 +14,8 @@ import type { Permission } from "../permission";
 import type { Pickers } from "../pickers";
 import { runFileOperation } from "./storage-space";
 
+const IOS_PICKER_DISMISSAL_MS = 600;
+
 const iosPhotoPermission: Permission = {
   getStatus: async () => (await getMediaLibraryPermissionsAsync()).status,
   request: async () => (await requestMediaLibraryPermissionsAsync()).status,
@@ -38,21 +40,28 @@ function getPickedPhotos({ assets }: ImagePickerResult): PickedFile[] {
   });
 }
 
+async function pickPhotos(selectionLimit: number): Promise<PickedFile[]> {
+  const result = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    selectionLimit,
+    shouldDownloadFromNetwork: true,
+  });
+  // The result can arrive during the picker's closing animation, whose end has no
+  // event. Until then, UIKit can ignore a request to close the sheet under it.
+  if (Platform.OS === "ios" && !result.canceled)
+    await new Promise((resolve) =>
+      setTimeout(resolve, IOS_PICKER_DISMISSAL_MS),
+    );
+  return getPickedPhotos(result);
+}
+
 export const pickers: Pickers = {
   photoPermission:
     Platform.OS === "ios" ? iosPhotoPermission : androidPhotoPermission,
   pickPhotos: (selectionLimit) =>
-    runFileOperation(async () =>
-      getPickedPhotos(
-        await launchImageLibraryAsync({
-          mediaTypes: "images",
-          allowsMultipleSelection: true,
-          orderedSelection: true,
-          selectionLimit,
-          shouldDownloadFromNetwork: true,
-        }),
-      ),
-    ),
+    runFileOperation(() => pickPhotos(selectionLimit)),
   pickPdfs: () =>
     runFileOperation(async () => {
       const { assets } = await getDocumentAsync({

@@ -43,6 +43,8 @@ describe("photoPermission", () => {
 });
 
 describe("pickPhotos", () => {
+  afterEach(() => jest.useRealTimers());
+
   test("returns each photo with its name and size", async () => {
     const uri = writeCacheFile("copy.heic", 120);
     launchImageLibraryAsync.mockResolvedValue({
@@ -62,6 +64,22 @@ describe("pickPhotos", () => {
     });
 
     expect(await pickers.pickPhotos(20)).toMatchObject([{ name: "copy.jpg" }]);
+  });
+
+  test("waits for the picker's closing animation on iOS only", async () => {
+    jest.useFakeTimers();
+    launchImageLibraryAsync.mockResolvedValue({
+      canceled: false,
+      assets: [{ uri: writeCacheFile("copy.png", 1) }],
+    });
+    const onPicked = jest.fn();
+
+    void pickers.pickPhotos(20).then(onPicked);
+    await jest.advanceTimersByTimeAsync(500);
+
+    expect(onPicked).toHaveBeenCalledTimes(
+      Platform.select({ ios: 0, android: 1 }),
+    );
   });
 
   test("allows several photos up to selectionLimit", async () => {
