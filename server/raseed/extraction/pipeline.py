@@ -74,6 +74,8 @@ def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
         elif not einvoice and any(SAUDI_TAX_NO_PATTERN.search(line.text) for line in page_lines):
             einvoice = _read_qr_einvoice(render_grayscale_page(page, TEXT_PAGE_PIXEL_COUNT))
         lines += page_lines
+        if einvoice and line_source == "ocr":
+            break  # Later pages could only confirm the e-invoice, and each costs an OCR pass.
     return DocumentContent(lines, einvoice, line_source)
 
 

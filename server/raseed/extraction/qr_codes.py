@@ -16,19 +16,22 @@ QR_FORMATS = zxingcpp.BarcodeFormats(zxingcpp.QRCodeModel2)
 SEARCH_PIXEL_COUNT = 1_000_000
 # Closing by these widths, in pixels of the search image, merges the modules of a code.
 CLOSING_SIZES = (5, 11, 21)
-MIN_REGION_SIZE = 36
+MIN_REGION_SIZE = 48
 MIN_REGION_FILL = 0.8
 MAX_REGION_ASPECT_RATIO = 1.4
 INK_SAMPLE_SIZE = 64
 MIN_INK_COVERAGE = 0.25
 MIN_ROW_INK_COVERAGE = 0.1
 MAX_REGION_COUNT = 12
+MAX_ATTEMPT_COUNT = 4
 ENHANCED_SIZES = (420, 700)
 UNSHARP_MASKS = ((0.008, 1.5), (0.016, 3.0))  # Radius as a fraction of the size, and amount.
 
 
 def read_qr_payloads(image: MatLike) -> Iterator[str]:
     """Yield the text of each code. Damaged codes come last, so a caller can stop before them."""
+    if min(image.shape) < MIN_REGION_SIZE:
+        return
     barcodes = zxingcpp.read_barcodes(
         image, formats=QR_FORMATS, return_errors=True, try_denoise=True
     )
@@ -37,13 +40,20 @@ def read_qr_payloads(image: MatLike) -> Iterator[str]:
     decoded_regions = [_get_corners(barcode) for barcode in barcodes if barcode.valid]
     regions = [_get_corners(barcode) for barcode in barcodes if not barcode.valid]
     regions += sorted(_find_square_regions(image), key=cv2.contourArea, reverse=True)
+    attempted_regions: list[MatLike] = []
     for corners in regions[:MAX_REGION_COUNT]:
-        center = corners.mean(axis=0).tolist()
-        if any(cv2.pointPolygonTest(region, center, False) > 0 for region in decoded_regions):
+        attempt_count = _count_enclosing_regions(attempted_regions, corners)
+        if _count_enclosing_regions(decoded_regions, corners) or attempt_count >= MAX_ATTEMPT_COUNT:
             continue
+        attempted_regions.append(corners)
         if payload := _decode_region(image, corners):
             decoded_regions.append(corners)
             yield payload
+
+
+def _count_enclosing_regions(regions: list[MatLike], corners: MatLike) -> int:
+    center = corners.mean(axis=0).tolist()
+    return sum(cv2.pointPolygonTest(region, center, False) > 0 for region in regions)
 
 
 def _get_corners(barcode: zxingcpp.Barcode) -> MatLike:

@@ -1,13 +1,14 @@
 """Runs our own recognizer of Arabic letters, both digit systems and Latin capitals."""
 
 import re
+from dataclasses import replace
 from functools import cache
 
 import numpy as np
 from cv2.typing import MatLike
 
 from raseed.extraction.ocr.arabic_input import get_input_width, prepare_input
-from raseed.extraction.ocr.ctc import Transcript, decode_frames, load_classes
+from raseed.extraction.ocr.ctc import Character, Transcript, decode_frames, load_classes
 from raseed.extraction.ocr.models import ARABIC_RECOGNIZER_PATH, FloatArray, run_model
 
 CHARACTER_WIDTH = 11
@@ -16,6 +17,9 @@ ZERO_RUN_CHARACTER_WIDTH = 14
 WIDTH_FACTOR_RANGE = (0.7, 1.4)
 # Shares of the height to cut from the top and the bottom of a crop.
 VERTICAL_TRIMS = ((0, 0), (0.1, 0), (0.07, 0.07))
+MIN_BORDER_HEIGHT_SHARE = 0.78
+DIGIT_PATTERN = re.compile(r"\d")
+DISPUTED_DIGIT_PROBABILITY = 0.7
 
 SCRIPT_PATTERNS = ("[ء-ي]", "[٠-٩]", "[0-9]", "[A-Z]")
 # How readily one script stands next to another, in the order of SCRIPT_PATTERNS.
@@ -35,10 +39,32 @@ def refine_transcript(crop: MatLike, draft: Transcript) -> Transcript:
     character_width = ZERO_RUN_CHARACTER_WIDTH if "٠٠" in draft.text else CHARACTER_WIDTH
     width = min(max(character_width * (len(draft.characters) + 2), min_width), max_width)
     height = len(crop)
+    if DIGIT_PATTERN.search(draft.text):
+        crop = _erase_vertical_borders(crop)
     variants = [
         crop[int(top * height) : height - int(bottom * height)] for top, bottom in VERTICAL_TRIMS
     ]
-    return _transcribe_variants(variants, round(width))
+    transcript = _transcribe_variants(variants, round(width))
+    if DIGIT_PATTERN.findall(transcript.text) == DIGIT_PATTERN.findall(draft.text):
+        return transcript
+    # A dropped digit leaves no low probability behind; only the two readings show it.
+    return Transcript([_mark_disputed_digit(character) for character in transcript.characters])
+
+
+def _mark_disputed_digit(character: Character) -> Character:
+    if not character.text.isdigit():
+        return character
+    return replace(character, probability=min(character.probability, DISPUTED_DIGIT_PROBABILITY))
+
+
+def _erase_vertical_borders(crop: MatLike) -> MatLike:
+    """A table border reads as a one, or changes the digit that it touches."""
+    background = np.median(crop)
+    contrast = np.abs(crop - background)
+    is_border = np.mean(contrast > 0.35 * contrast.max(), axis=0) >= MIN_BORDER_HEIGHT_SHARE
+    # The middle of the line may hold tall letters.
+    is_border[len(crop) // 3 : -len(crop) // 3] = False
+    return np.where(is_border, np.uint8(background), crop)
 
 
 def _transcribe_variants(crops: list[MatLike], width: int) -> Transcript:

@@ -12,8 +12,9 @@ from raseed.extraction.ocr.spans import find_spans
 LATIN_SPAN_PATTERN = re.compile("[0-9A-Za-z][^ء-ي٠-٩]*[0-9A-Za-z]")
 INPUT_HEIGHT = 48
 MIN_INPUT_WIDTH = 16
-CHARACTER_WIDTH = 15
-MIN_WIDTH_FACTOR = 0.55
+LETTER_WIDTH = 13.5
+NON_LETTER_WIDTH = 15
+MIN_WIDTH_FACTOR = 0.52
 MIN_REPLACEMENT_CONFIDENCE = 0.9
 MIN_REPLACEMENT_LENGTH_FACTOR = 0.75
 
@@ -21,7 +22,9 @@ MIN_REPLACEMENT_LENGTH_FACTOR = 0.75
 def recognize_latin_text(crop: MatLike, draft: Transcript) -> Transcript:
     """Narrow `crop` to fit the length of `draft` first, since the run time grows with the width."""
     full_width = INPUT_HEIGHT * crop.shape[1] / crop.shape[0]
-    required_width = CHARACTER_WIDTH * (len(draft.characters) + 1)
+    required_width = sum(
+        LETTER_WIDTH if character.isalpha() else NON_LETTER_WIDTH for character in f"{draft.text} "
+    )
     width = max(min(required_width, full_width), MIN_WIDTH_FACTOR * full_width, MIN_INPUT_WIDTH)
     frames = run_model(LATIN_RECOGNIZER_PATH, resize_image(crop, width, INPUT_HEIGHT))
     return decode_frames(frames, load_classes(LATIN_RECOGNIZER_PATH))

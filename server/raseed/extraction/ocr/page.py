@@ -26,6 +26,7 @@ TARGET_BOX_HEIGHT = 21
 MIN_BOX_COUNT = 8
 MAX_BOX_COUNT = 600
 ORIENTATION_SAMPLE_SIZE = 8
+MAX_SAMPLE_ASPECT_RATIO = 8
 
 
 def recognize_page(image: MatLike, page_index: int = 0) -> list[TextLine]:
@@ -38,12 +39,14 @@ def recognize_page(image: MatLike, page_index: int = 0) -> list[TextLine]:
         page_angle += math.pi
         boxes = [replace(box, angle=box.angle + math.pi) for box in boxes]
 
-    transcripts = recognize_crops([crop_box(image, box) for box in boxes])
-    lines = [
-        _create_line(transcript, box, page_index)
-        for transcript, box in zip(transcripts, deskew_boxes(boxes, page_angle), strict=True)
+    deskewed_boxes = deskew_boxes(boxes, page_angle)
+    indexes = np.argsort([box.center_y for box in deskewed_boxes])
+    transcripts = recognize_crops([crop_box(image, boxes[index]) for index in indexes])
+    return [
+        _create_line(transcript, deskewed_boxes[index], page_index)
+        for transcript, index in zip(transcripts, indexes, strict=True)
+        if transcript.text.strip()
     ]
-    return sorted((line for line in lines if line.text), key=lambda line: line.center_y)
 
 
 def _detect_horizontal_text(image: MatLike) -> tuple[MatLike, list[TextBox]]:
@@ -69,8 +72,11 @@ def _get_required_scale(boxes: Sequence[TextBox], scale: float) -> float:
 
 
 def _is_upside_down(image: MatLike, boxes: Sequence[TextBox]) -> bool:
-    longest_boxes = nlargest(ORIENTATION_SAMPLE_SIZE, boxes, key=lambda box: box.aspect_ratio)
-    crops = [crop_box(image, box) for box in longest_boxes]
+    longest_boxes = nlargest(ORIENTATION_SAMPLE_SIZE, boxes, key=lambda box: box.width)
+    crops = [
+        crop_box(image, replace(box, width=min(box.width, MAX_SAMPLE_ASPECT_RATIO * box.height)))
+        for box in longest_boxes
+    ]
     rotated_crops = [cv2.rotate(crop, cv2.ROTATE_180) for crop in crops]
     return _score_legibility(rotated_crops) > _score_legibility(crops)
 

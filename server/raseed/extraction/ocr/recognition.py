@@ -16,14 +16,22 @@ from raseed.extraction.ocr.latin import can_replace_draft, recognize_latin_text,
 
 ARABIC_CHARACTER_PATTERN = re.compile("[ء-ي٠-٩]")
 ARABIC_WORD_PATTERN = re.compile("[ء-ي]{4,}")
+ARABIC_NUMBER_PATTERN = re.compile(r"(?<!\S)[٠-٩][٠-٩.,%]+(?!\S)")
+LATIN_WORDS_PATTERN = re.compile("[A-Z]{3}[A-Z :]*")
+HEADER_LINE_COUNT = 8
+MIN_FINAL_PROBABILITY = 0.95
 MIN_ARABIC_LINE_COUNT = 2
 MIN_RELIABLE_CONFIDENCE = 0.85
 
 
 def recognize_crops(crops: Sequence[MatLike]) -> list[Transcript]:
+    """Read `crops`, which run from the top of the page to the bottom."""
     drafts = [draft_transcript(crop) for crop in crops]
     if not _has_arabic_text(drafts):
-        return list(map(recognize_latin_text, crops, drafts))
+        return [
+            draft if _is_final_draft(draft, line_index) else recognize_latin_text(crop, draft)
+            for line_index, (crop, draft) in enumerate(zip(crops, drafts, strict=True))
+        ]
     refined_drafts = [
         refine_transcript(crop, draft) if ARABIC_CHARACTER_PATTERN.search(draft.text) else draft
         for crop, draft in zip(crops, drafts, strict=True)
@@ -41,10 +49,28 @@ def _has_arabic_text(drafts: Sequence[Transcript]) -> bool:
     return arabic_line_count >= MIN_ARABIC_LINE_COUNT
 
 
+def _is_final_draft(draft: Transcript, line_index: int) -> bool:
+    """Accept certain words without digits, except in the header: a draft has no letter case."""
+    return (
+        line_index >= HEADER_LINE_COUNT
+        and LATIN_WORDS_PATTERN.fullmatch(draft.text) is not None
+        and all(character.probability >= MIN_FINAL_PROBABILITY for character in draft.characters)
+    )
+
+
+def _may_be_latin(draft: Transcript) -> bool:
+    """PP-OCR reads Arabic-Indic digits as their Latin lookalikes, and with high confidence."""
+    return not (
+        draft.confidence >= MIN_RELIABLE_CONFIDENCE
+        or ARABIC_WORD_PATTERN.search(draft.text)
+        or ARABIC_NUMBER_PATTERN.search(draft.text)
+    )
+
+
 def _reread_latin_text(crop: MatLike, draft: Transcript) -> Transcript:
     if not ARABIC_CHARACTER_PATTERN.search(draft.text):
         return recognize_latin_text(crop, draft)
-    if draft.confidence < MIN_RELIABLE_CONFIDENCE and not ARABIC_WORD_PATTERN.search(draft.text):
+    if _may_be_latin(draft):
         transcript = recognize_latin_text(crop, draft)
         if can_replace_draft(transcript, draft):
             return transcript

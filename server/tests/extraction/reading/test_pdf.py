@@ -1,0 +1,117 @@
+from io import BytesIO
+
+import pytest
+from PIL import Image
+
+from raseed.extraction.pdf import PREVIEW_PIXEL_COUNT, open_pdf, render_page_images
+from raseed.extraction.pdf_scans import needs_ocr
+from raseed.extraction.pdf_text import read_text_lines
+from raseed.extraction.result import UnreadableFileError
+from tests.extraction.reading.documents import (
+    ENGLISH_ROWS,
+    create_pdf,
+    draw_receipt,
+    encode_pdf,
+    write_rows,
+)
+
+
+def read_texts(pdf):
+    with open_pdf(encode_pdf(pdf)) as document:
+        return [line.text for line in read_text_lines(document[0], 0)]
+
+
+def is_sent_to_ocr(pdf, follows_text_page=False):
+    with open_pdf(encode_pdf(pdf)) as document:
+        lines = read_text_lines(document[0], 0)
+        return needs_ocr(document[0], lines, follows_text_page=follows_text_page)
+
+
+@pytest.mark.parametrize("angle", [0, 90, 180, 270])
+def test_text_layer_has_one_line_for_each_cell(angle):
+    pdf = create_pdf()
+    with pdf.rotation(angle, 300, 400):
+        write_rows(pdf)
+
+    assert read_texts(pdf) == [text for row in ENGLISH_ROWS for text in row if text]
+
+
+def test_padding_spaces_separate_cells():
+    pdf = create_pdf()
+    pdf.text(60, 60, "Grand total          276.00")
+
+    assert read_texts(pdf) == ["Grand total", "276.00"]
+
+
+def test_arabic_presentation_forms_become_letters_in_logical_order():
+    pdf = create_pdf()
+    pdf.text(60, 60, "276.00 \ufef2\ufedf\ufe8e\ufee4\ufe9f\ufef9\ufe8d")
+
+    assert read_texts(pdf) == ["الإجمالي 276.00"]
+
+
+def test_page_of_text_needs_no_ocr():
+    pdf = create_pdf()
+    write_rows(pdf)
+
+    assert not is_sent_to_ocr(pdf)
+
+
+def test_text_over_a_letterhead_image_needs_no_ocr():
+    pdf = create_pdf()
+    pdf.image(Image.new("L", (60, 85), 240), 0, 0, pdf.w)
+    write_rows(pdf, ENGLISH_ROWS * 2)
+
+    assert not is_sent_to_ocr(pdf)
+
+
+def test_nearly_empty_last_page_needs_no_ocr():
+    pdf = create_pdf()
+    pdf.text(60, 60, "Page 2 of 2")
+
+    assert not is_sent_to_ocr(pdf, follows_text_page=True)
+
+
+def test_unmapped_glyph_indexes_need_ocr():
+    pdf = create_pdf()
+    write_rows(pdf, [*ENGLISH_ROWS, ("".join(map(chr, range(0x200, 0x220))), "")])
+
+    assert is_sent_to_ocr(pdf)
+
+
+def test_scan_with_a_watermark_needs_ocr():
+    pdf = create_pdf()
+    pdf.image(draw_receipt(), 0, 0, pdf.w)
+    pdf.text(60, 800, "Scanned on 2026-03-15 with the free edition of a scanner app")
+
+    assert is_sent_to_ocr(pdf)
+
+
+def test_hidden_text_of_a_scanner_needs_ocr():
+    pdf = create_pdf()
+    pdf.text_mode = "INVISIBLE"
+    write_rows(pdf)
+
+    assert is_sent_to_ocr(pdf)
+
+
+def test_renders_a_jpeg_preview_of_each_page():
+    pdf = create_pdf()
+    pdf.add_page()
+
+    previews = [Image.open(BytesIO(image)) for image in render_page_images(encode_pdf(pdf))]
+
+    assert [preview.format for preview in previews] == ["JPEG", "JPEG"]
+
+
+@pytest.mark.parametrize("page_size", [(14_400, 14_400), (3, 14_400), (10, 10)])
+def test_preview_size_is_bounded(page_size):
+    [content] = render_page_images(encode_pdf(create_pdf(format=page_size)))
+
+    preview = Image.open(BytesIO(content))
+    assert preview.width * preview.height <= 1.01 * PREVIEW_PIXEL_COUNT
+
+
+def test_preview_of_a_corrupt_pdf_is_unreadable():
+    with pytest.raises(UnreadableFileError):
+        list(render_page_images(b"%PDF-1.7 and nothing else"))
