@@ -47,8 +47,9 @@ class Amount:
 
     @property
     def is_price(self) -> bool:
-        """Whether it is written like money, unlike a size, a rate or a house number."""
-        return self.has_decimals and PRICE_ENDING_PATTERN.search(self.cell.text) is not None
+        """Whether it reads clearly as money, unlike a size, a rate or a house number."""
+        has_price_ending = PRICE_ENDING_PATTERN.search(self.cell.text) is not None
+        return self.has_decimals and has_price_ending and self.cell.is_reliable
 
 
 class PrintedAmounts:

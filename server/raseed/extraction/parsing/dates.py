@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date
 
 from hijridate import Hijri
+from rapidfuzz.distance import Levenshtein
 
 from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary.files import load_vocabulary
@@ -52,6 +53,8 @@ DATE_PATTERNS = (
 )
 APOSTROPHE_PATTERN = re.compile("['’](?=[0-9])")
 TIME_BEFORE_YEAR_PATTERN = re.compile(r" [0-9]{2}:[0-9]{2}:[0-9]{2}(?= 20[0-9]{2}$)")
+TIME_BEFORE_DATE_PATTERN = re.compile(r"(?<![0-9])[0-9]{2}(?::[0-9]{2})+(?=(?:[0-9]{2}){1,2}[-/])")
+ARABIC_WORD_BEFORE_YEAR_PATTERN = re.compile(r"[ء-ي]{5,}(?=\W{0,2}20[0-9]{2})")
 RANGE_SEPARATOR_PATTERN = re.compile(r" ?(?:[-~]|to|until|till|bis|au|الي) ?")
 YEAR_DIGITS_PATTERN = re.compile("[0-9]{2}")
 
@@ -73,7 +76,7 @@ def find_dates(text: str) -> list[DateMatch]:
     """Return the valid dates in `text` in order, converted to the Gregorian calendar."""
     if not YEAR_DIGITS_PATTERN.search(text):
         return []
-    text = TIME_BEFORE_YEAR_PATTERN.sub("", fold_text(APOSTROPHE_PATTERN.sub(" ", text)))
+    text = _normalize_date_text(text)
     matches = [match for pattern in DATE_PATTERNS for match in pattern.finditer(text)]
     dates: list[DateMatch] = []
     previous_end = 0
@@ -83,6 +86,18 @@ def find_dates(text: str) -> list[DateMatch]:
             dates.append(parsed_date)
             previous_end = match.end()
     return [replace(item, is_in_range=True) for item in dates] if _is_range(dates) else dates
+
+
+def _normalize_date_text(text: str) -> str:
+    """Rewrite "Mar04'26", "Mar 4 09:15:00 2026", "09:152026/03/04" and misread Arabic months."""
+    text = fold_text(APOSTROPHE_PATTERN.sub(" ", text))
+    text = TIME_BEFORE_DATE_PATTERN.sub(" ", TIME_BEFORE_YEAR_PATTERN.sub("", text))
+    return ARABIC_WORD_BEFORE_YEAR_PATTERN.sub(_correct_month_name, text)
+
+
+def _correct_month_name(match: re.Match[str]) -> str:
+    names = [name for name in MONTH_NAMES if Levenshtein.distance(name, match[0]) <= 1]
+    return names[0] if len(names) == 1 else match[0]
 
 
 def _is_range(dates: list[DateMatch]) -> bool:

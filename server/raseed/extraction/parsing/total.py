@@ -30,7 +30,7 @@ WEIGHTS = {
     "superseded": -4.5,
     "not_printed": -1.2,
     "integer_among_decimals": -2.5,
-    "unreliable_text": -1.0,
+    "unreliable_text": -2.0,
 }
 VERIFYING_EVIDENCE = ARITHMETIC_EVIDENCE | {"adjusted", "paid", "einvoice"}
 NON_CHARGE_ROLES = (*PAYMENT_ROLES, Role.CHANGE, Role.AMOUNT_DUE)

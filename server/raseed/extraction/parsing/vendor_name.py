@@ -34,6 +34,7 @@ WEIGHTS = {
     "legal_form": 2.3,
     "legal_form_in_header": 2.4,
     "legal_form_in_footer": 0.9,
+    "arabic_legal_name": 1.5,
     "business_type": 1.0,
     "in_header": 1.0,
     "at_top": 0.8,
@@ -88,11 +89,13 @@ def is_company_name(text: str, company_name: str | None) -> bool:
 def _collect_text_evidence(layout: Layout, name: Name) -> set[str]:
     cell = name.cells[0]
     words = name.text.split()
+    is_at_top = name.row_index < count_top_rows(layout)
     is_in_footer = name.row_index >= max(len(layout.rows) - FOOTER_ROW_COUNT, FOOTER_ROW_COUNT)
     return collect_evidence(
         seller_label=find_labelled_party(layout, cell) is Party.SELLER,
         legal_form=has_legal_form(name.text),
         legal_form_in_footer=is_in_footer and has_legal_form(name.text),
+        arabic_legal_name=is_at_top and has_legal_form(name.text) and has_arabic_letters(name.text),
         business_type=BUSINESS_TYPES.occurs_in(name.key),
         introduced=PREFIX_PATTERN.match(cell.text) is not None,
         buyer=find_block_party(layout, cell) is Party.BUYER,

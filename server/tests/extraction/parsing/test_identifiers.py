@@ -14,6 +14,7 @@ INVOICE_NO_CASES = {
     "below the title": (["INVOICE", "# 417"], "417"),
     "by its prefix": (["INV-2026-17"], "INV-2026-17"),
     "Arabic": (["88 | رقم الطلب", "٤١٧٠ | رقم الفاتورة"], "4170"),
+    "misread Arabic label": (["4170 | رفم الغاتىرة"], "4170"),
     "phone number": (["Tel No: 0112345678"], None),
 }
 TAX_NO_CASES = {

@@ -25,3 +25,7 @@ def test_reads_invoice_date(rows):
 
 def test_due_date_alone_is_not_the_invoice_date():
     assert read_prefilled_value(["Due date: 2026-04-03", *TOTAL_ROWS], "invoiceDate") is None
+
+
+def test_date_years_ahead_is_not_prefilled():
+    assert read_prefilled_value(["Date: 2048-03-04", *TOTAL_ROWS], "invoiceDate") is None

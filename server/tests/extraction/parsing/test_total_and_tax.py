@@ -104,6 +104,7 @@ CASES = {
         "9.00",
         "99.00",
     ),
+    "sections": (["Parts total | 70.00", "Labor total | 20.00", "Total | 90.00"], None, "90.00"),
     "deposit": (["Total | 900.00", "Paid | 300.00", "Balance due | 600.00"], None, "900.00"),
     "paid in full": (["Total | 75.00", "Paid | 75.00", "Balance due | 0.00"], None, "75.00"),
     "headings above": (["Subtotal | VAT | Grand Total", "60.00 | 9.00 | 69.00"], "9.00", "69.00"),

@@ -16,6 +16,11 @@ CASES = {
     "Arabic": (["فاتورة ضريبية مبسطة", "محطة الغدير", "الرياض حي الملز"], "محطة الغدير"),
     "Arabic buyer first": (["شركة البناء الحديث | اسم العميل", "| | مؤسسة الغدير"], "مؤسسة الغدير"),
     "wrapped Arabic": (["مؤسسة الغدير", "للأدوات الصحية"], "مؤسسة الغدير للأدوات الصحية"),
+    "bilingual": (["Brook Est. | مؤسسة الغدير"], "مؤسسة الغدير"),
+    "unlabelled buyer": (
+        ["Marigold Grill", "418 Alder Street", "", "Orchid Ltd"],
+        "Marigold Grill",
+    ),
     "only a buyer": (["Invoice", "Bill To", "Orchid Works Ltd"], None),
     "only labels": (["Invoice", "Item | Unit Price | Amount"], None),
 }
