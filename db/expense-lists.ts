@@ -21,6 +21,7 @@ import type { Executor } from "./database";
 import { GROUP_PRIORITIES } from "./expense-summary";
 import type { ExpenseGroup, ExpenseView } from "./expense-view";
 import { findExpense, readExpenseViews } from "./expenses";
+import { listPendingCaptures } from "./pending-captures";
 import { expenseSummaries as summaries } from "./schema";
 
 export type ExpenseHistory = {
@@ -138,12 +139,13 @@ export async function countQueue(
   };
 }
 
-/** Counts the expenses with a file or values that the server lacks, failed ones included. */
-export function countUnsentExpenses(executor: Executor): Promise<number> {
-  return executor.$count(
+/** Counts the receipts with a file or values that the server lacks, failed ones included. */
+export async function countUnsentReceipts(executor: Executor): Promise<number> {
+  const expenseCount = await executor.$count(
     summaries,
     and(getQueueCondition(), eq(summaries.isUnsent, true)),
   );
+  return expenseCount + (await listPendingCaptures(executor)).length;
 }
 
 /** Returns another expense that matches either duplicate rule, preferring a submitted one. */

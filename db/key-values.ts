@@ -1,4 +1,5 @@
 import type { Employee } from "@/api/generated/types.gen";
+import type { PickedFile } from "@/device/files";
 
 import type { Executor } from "./database";
 import { keyValues } from "./schema";
@@ -16,7 +17,19 @@ export type StoredSession = { employee: Employee; expiresAt: string };
 /** The highest `updatedAt` that each list has returned. */
 export type PullCursors = { expenseCursor?: string; advanceCursor?: string };
 
+/** A picked file that is not imported yet, and so has no expense. */
+export type PendingCapture = {
+  expenseId: string;
+  documentId: string;
+  advanceId: string;
+  file: PickedFile;
+  createdAt: number;
+  /** An import is resumed once, so a file that crashes the app cannot crash every launch. */
+  isResumed: boolean;
+};
+
 type StoredValues = {
+  pendingCaptures: PendingCapture[];
   settings: Partial<Settings>;
   session: StoredSession;
   lastPull: PullCursors & { completedAt: number };

@@ -91,7 +91,7 @@ export const outboxItems = sqliteTable(
     expenseId: text("expense_id").notNull(),
     kind: text("kind").$type<OutboxKind>().notNull(),
     status: text("status").$type<OutboxStatus>().notNull(),
-    /** Set on an upload from its first attempt on. */
+    /** Set on an upload or a submit from its first attempt on. */
     isStarted: integer("is_started", { mode: "boolean" }).notNull(),
     attempts: integer("attempts").notNull(),
     /** 0 means at once. */

@@ -4,12 +4,13 @@ import type { Executor } from "@/db/database";
 import { listQueue } from "@/db/expense-lists";
 import { getExpenseView, type ExpenseView } from "@/db/expense-view";
 import { readExpenseState, writeExpenseStates } from "@/db/expenses";
+import { findItem } from "@/db/outbox";
 import type { ExpenseState } from "@/db/schema";
 import type { PickedFile } from "@/device/files";
 import { getExcessMinor } from "@/libs/balance";
 import type { ExpenseFields } from "@/libs/expense-fields";
 
-import { storeCapture, type CaptureResult } from "./capture";
+import { startCaptureQueue, type CaptureResult } from "./capture";
 import type { SyncContext } from "./context";
 import { releaseFiles } from "./documents";
 import {
@@ -59,12 +60,18 @@ function checkSubmit(
     : { status: "queued" };
 }
 
+/** A refused submit becomes pending again, so it must pass the checks of a new one. */
+function canRetry({ state, view }: Edit, advance: Advance): boolean {
+  return findItem(state, "submit")?.status === "refused"
+    ? checkSubmit(view, advance, view.fields).status === "queued"
+    : view.status === "failed";
+}
+
 export function createExpenseActions(
   context: SyncContext,
   runOutbox: () => void,
 ): ExpenseActions {
-  const { database, clock, createUuid, callbacks } = context;
-  let lastCapturedAt = 0;
+  const { database, createUuid, callbacks } = context;
 
   function reportEnqueue(): void {
     callbacks.onDataChange();
@@ -95,22 +102,12 @@ export function createExpenseActions(
 
   function retryExpense(expenseId: string): Promise<void> {
     return editExpense(expenseId, (edit) =>
-      edit.view.status === "failed" ? enqueueRetry(edit) : null,
+      canRetry(edit, edit.advance) ? enqueueRetry(edit) : null,
     );
   }
 
   return {
-    async captureReceipt(advanceId, file) {
-      // Distinct times keep a batch in capture order.
-      lastCapturedAt = Math.max(clock.now(), lastCapturedAt + 1);
-      const result = await storeCapture(context, {
-        advanceId,
-        file,
-        createdAt: lastCapturedAt,
-      });
-      if (result === "added") reportEnqueue();
-      return result;
-    },
+    captureReceipt: startCaptureQueue(context, reportEnqueue),
     saveExpense: (expenseId, fields) =>
       editExpense(expenseId, (edit) =>
         edit.view.isEditable ? enqueueSave(edit, fields) : null,

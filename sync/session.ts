@@ -5,7 +5,7 @@ import {
 } from "@/api/auth-api";
 import { ignoreApiError } from "@/api/errors";
 import type { SignInCodeDelivery } from "@/api/generated/types.gen";
-import { countUnsentExpenses } from "@/db/expense-lists";
+import { countUnsentReceipts } from "@/db/expense-lists";
 import { writeStoredValue, type StoredSession } from "@/db/key-values";
 import { deleteAllRows } from "@/db/wipe";
 import type { Language } from "@/locales/i18n";
@@ -142,7 +142,7 @@ export async function startSessionManager(
     const isOtherEmployee =
       session !== undefined && session.employee.id !== employee.id;
     const unsentCount = isOtherEmployee
-      ? await database.read(countUnsentExpenses)
+      ? await database.read(countUnsentReceipts)
       : 0;
     if (unsentCount > 0 && !(await confirmDiscard(unsentCount))) {
       revokeSession(context, newToken).catch(ignoreApiError);
@@ -179,7 +179,7 @@ export async function startSessionManager(
       signIn,
       signOut,
       expireSession,
-      countUnsentReceipts: () => database.read(countUnsentExpenses),
+      countUnsentReceipts: () => database.read(countUnsentReceipts),
     },
     getSync: () => sync,
     stop() {

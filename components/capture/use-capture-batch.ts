@@ -1,4 +1,3 @@
-import { Mutex } from "async-mutex";
 import { atom, useStore } from "jotai";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,9 +10,6 @@ export const MAX_BATCH_SIZE = 20;
 
 type RefusalReason = FileErrorCode | "too_large" | "batch_full";
 type RefusedFile = { advanceId: string; name: string; reason: RefusalReason };
-
-// Imports run one at a time, because each decodes a full-size photo in memory.
-const importMutex = new Mutex();
 
 export const addedFileCountAtom = atom(0);
 /** Counts the picked files that have no queue row yet. */
@@ -43,33 +39,43 @@ export function useCaptureBatch(advanceId: string): CaptureBatch {
   const { captureReceipt } = useExpenseActions();
 
   return useMemo(() => {
-    async function importFile(file: PickedFile): Promise<boolean> {
-      const result =
-        store.get(addedFileCountAtom) < MAX_BATCH_SIZE
-          ? await captureReceipt(advanceId, file).catch(
-              () => "unreadable" as const,
-            )
-          : "batch_full";
+    const getFreeSlotCount = (): number =>
+      MAX_BATCH_SIZE - store.get(batchSizeAtom);
 
+    function refuseFile({ name }: PickedFile, reason: RefusalReason): void {
+      store.set(refusedFilesAtom, (refusedFiles) => [
+        ...refusedFiles,
+        { advanceId, name, reason },
+      ]);
+    }
+
+    async function importFile(file: PickedFile): Promise<boolean> {
+      store.set(pendingImportCountAtom, (count) => count + 1);
+      const result = await captureReceipt(advanceId, file).catch(
+        () => "unreadable" as const,
+      );
       store.set(pendingImportCountAtom, (count) => count - 1);
-      if (result === "added") {
+
+      if (result === "added")
         store.set(addedFileCountAtom, (count) => count + 1);
-      } else {
-        store.set(refusedFilesAtom, (refusedFiles) => [
-          ...refusedFiles,
-          { advanceId, name: file.name, reason: result },
-        ]);
-      }
+      else refuseFile(file, result);
       return result === "added";
     }
 
     async function addFiles(files: PickedFile[]): Promise<void> {
       store.set(hasLeftRefusalListAtom, false);
-      store.set(pendingImportCountAtom, (count) => count + files.length);
-      const results = await Promise.all(
-        files.map((file) => importMutex.runExclusive(() => importFile(file))),
-      );
-      const refusedCount = results.filter((isAdded) => !isAdded).length;
+      const remainingFiles = [...files];
+      let addedCount = 0;
+      // A refused file frees its slot for a later one.
+      while (remainingFiles.length > 0 && getFreeSlotCount() > 0) {
+        const results = await Promise.all(
+          remainingFiles.splice(0, getFreeSlotCount()).map(importFile),
+        );
+        addedCount += results.filter(Boolean).length;
+      }
+      remainingFiles.forEach((file) => refuseFile(file, "batch_full"));
+
+      const refusedCount = files.length - addedCount;
       if (refusedCount > 0 && store.get(hasLeftRefusalListAtom))
         toast.error(t("capture.refusedCount", { count: refusedCount }));
     }

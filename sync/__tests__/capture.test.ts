@@ -1,7 +1,7 @@
 import { listQueue } from "@/db/expense-lists";
 import { createPickedFile } from "@/dev/fakes/files";
 
-import { createScenario } from "./support/phone";
+import { createScenario, waitUntilIdle } from "./support/phone";
 
 const TEN_MEBIBYTES = 10 * 1024 * 1024;
 
@@ -74,6 +74,96 @@ test("full storage during the transaction leaves no row and no file", async () =
     ),
   ).toEqual([]);
   expect(phone.files.contents.size).toBe(0);
+});
+
+test("a refused file is not imported again on the next launch", async () => {
+  const { phone, advanceId } = await createScenario();
+  phone.files.unreadableNames.add("receipt.jpg");
+  await phone.engine.expenses.captureReceipt(advanceId, createPickedFile());
+  await phone.restartApp();
+  expect(await phone.engine.readDatabase(listQueue)).toEqual([]);
+});
+
+test("a sign-out during an import leaves no expense and no file", async () => {
+  const { phone, advanceId } = await createScenario();
+  const { importFile } = phone.files;
+  jest
+    .spyOn(phone.files, "importFile")
+    .mockImplementation(async (...parameters) => {
+      await phone.signOut();
+      return importFile(...parameters);
+    });
+  await phone.engine.expenses.captureReceipt(advanceId, createPickedFile());
+  expect(await phone.engine.readDatabase(listQueue)).toEqual([]);
+  expect(phone.files.contents.size).toBe(0);
+});
+
+describe("in the middle of importing a batch", () => {
+  const FILE_NAMES = ["a.jpg", "b.jpg", "c.pdf"];
+  const freezeImport = () => new Promise<never>(() => {});
+
+  /** Imports the first file, and freezes just after the copy of the second. */
+  async function createInterruptedBatch() {
+    const { phone, advanceId } = await createScenario();
+    const { importFile } = phone.files;
+    const importSpy = jest
+      .spyOn(phone.files, "importFile")
+      .mockImplementationOnce(importFile)
+      .mockImplementationOnce((...parameters) =>
+        importFile(...parameters).then(freezeImport),
+      );
+    for (const name of FILE_NAMES)
+      void phone.engine.expenses.captureReceipt(
+        advanceId,
+        createPickedFile(name),
+      );
+    await waitUntilIdle();
+
+    async function listRows() {
+      const queue = await phone.engine.readDatabase(listQueue);
+      return queue.map(
+        ({ document, status }) => `${document.fileName} ${status}`,
+      );
+    }
+    return { phone, importSpy, listRows };
+  }
+
+  test("a kill loses no file", async () => {
+    const { phone, listRows } = await createInterruptedBatch();
+    await phone.restartApp();
+    expect(await listRows()).toEqual([
+      "a.jpg review",
+      "b.jpg review",
+      "c.pdf review",
+    ]);
+  });
+
+  test("a file copied before a kill does not need its source", async () => {
+    const { phone, listRows } = await createInterruptedBatch();
+    phone.files.unreadableNames.add("b.jpg");
+    await phone.restartApp();
+    expect(await listRows()).toContain("b.jpg review");
+  });
+
+  test("a file whose source is gone after a kill is listed as failed", async () => {
+    const { phone, listRows } = await createInterruptedBatch();
+    phone.files.unreadableNames.add("c.pdf");
+    await phone.restartApp();
+    expect(await listRows()).toContain("c.pdf failed");
+  });
+
+  test("a file whose resumed import crashes the app is listed as failed", async () => {
+    const { phone, importSpy, listRows } = await createInterruptedBatch();
+    importSpy.mockImplementation(freezeImport);
+    await phone.restartApp();
+    await phone.restartApp();
+    expect(await listRows()).toContain("c.pdf failed");
+  });
+
+  test("the waiting files count as unsent", async () => {
+    const { phone } = await createInterruptedBatch();
+    expect(await phone.engine.session.countUnsentReceipts()).toBe(2);
+  });
 });
 
 test("an upload reports its progress, then its end", async () => {
