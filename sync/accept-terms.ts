@@ -10,8 +10,8 @@ export async function acceptTerms(
   { context, pull }: SessionSync,
   { advanceId, termsVersion }: TermsAcceptance,
 ): Promise<void> {
-  const { api, database, network, signal, callbacks } = context;
-  if (!(await network.isOnline())) throw new ApiError("offline");
+  const { api, database, isOnline, signal, callbacks } = context;
+  if (!isOnline()) throw new ApiError("offline");
 
   try {
     const advance = await api.acceptTerms(advanceId, termsVersion);

@@ -57,4 +57,5 @@ export type SyncContext = SyncServices & {
 export type SessionContext = SyncContext & {
   api: EmployeeApi;
   signal: AbortSignal;
+  isOnline: () => boolean;
 };

@@ -2,6 +2,7 @@ import { ApiError } from "@/api/errors";
 import { storeAdvances } from "@/db/advances";
 import type { Executor } from "@/db/database";
 import { readExpenseState, writeExpenseStates } from "@/db/expenses";
+import { listOutboxItems } from "@/db/outbox";
 import type { ExpenseState, OutboxItem } from "@/db/schema";
 
 import type { SessionContext } from "./context";
@@ -13,6 +14,8 @@ export type OutboxContext = SessionContext & {
   /** Resolves to whether the pull succeeded. */
   pull: () => Promise<boolean>;
   prefetchPages: () => void;
+  /** Updates `isOnline` after a failed request, which can precede the system's event. */
+  detectDisconnection: () => Promise<void>;
 };
 
 /** Returns the state of the item's expense, or null if the item was replaced or removed. */
@@ -49,13 +52,16 @@ async function storeFailure(
   item: OutboxItem,
   responseError: ApiError,
 ): Promise<void> {
-  const wentOffline =
-    responseError.status === null && !(await context.network.isOnline());
-  if (wentOffline || responseError.status === 401) return;
+  if (responseError.status === 401) return;
+  if (responseError.status === null) {
+    await context.detectDisconnection();
+    if (!context.isOnline()) return;
+  }
 
+  // A conflict shows that the stored advance or expense is outdated.
+  const isPulled = responseError.status === 409 && (await context.pull());
   // The items of a locked expense stay until its record is here to be shown instead.
-  const lacksRecord =
-    responseError.code === "expense_locked" && !(await context.pull());
+  const lacksRecord = responseError.code === "expense_locked" && !isPulled;
   const error = lacksRecord ? new ApiError("offline") : responseError;
   const isStored = await storeResult(context, item, {
     updateState: (state) =>
@@ -66,13 +72,29 @@ async function storeFailure(
   }
 }
 
+/**
+ * The advance in the response to `item` may include another submit whose response
+ * was lost. Unless a pull removes that one first, pending would count it twice.
+ */
+async function confirmOtherSubmits(
+  { database, pull }: OutboxContext,
+  item: OutboxItem,
+): Promise<void> {
+  const items = await database.read(listOutboxItems);
+  const hasUnconfirmedSubmit = items.some(
+    ({ id, kind, isStarted, status }) =>
+      id !== item.id && kind === "submit" && isStarted && status !== "refused",
+  );
+  if (hasUnconfirmedSubmit && !(await pull())) throw new ApiError("offline");
+}
+
 /** Makes one attempt at `item`, and stores the outcome. */
 export async function attemptItem(
   context: OutboxContext,
   item: OutboxItem,
   signal: AbortSignal,
 ): Promise<void> {
-  if (item.kind === "upload" && !item.isStarted) {
+  if ((item.kind === "upload" || item.kind === "submit") && !item.isStarted) {
     await storeResult(context, item, {
       updateState: (state) => updateItem(state, item.id, { isStarted: true }),
     });
@@ -83,11 +105,9 @@ export async function attemptItem(
   if (!state) return;
 
   try {
-    await storeResult(
-      context,
-      item,
-      await sendItemRequest(context, state, item, signal),
-    );
+    const result = await sendItemRequest(context, state, item, signal);
+    if (result.advance) await confirmOtherSubmits(context, item);
+    await storeResult(context, item, result);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     await storeFailure(context, item, error);

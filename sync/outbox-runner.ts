@@ -49,7 +49,7 @@ function getRemainingDelayMs(item: OutboxItem, now: number): number {
 
 /** Returns the function that starts the due items and sets the timer for the next one. */
 export function createOutboxRunner(context: OutboxContext): () => void {
-  const { database, clock, network, signal, callbacks } = context;
+  const { database, clock, isOnline, signal, callbacks } = context;
   const attemptsByExpenseId = new Map<string, Attempt>();
   let cancelTimer: (() => void) | undefined;
 
@@ -80,13 +80,13 @@ export function createOutboxRunner(context: OutboxContext): () => void {
     );
   }
 
-  function dispatchItems(items: OutboxItem[], isOnline: boolean): void {
+  function dispatchItems(items: OutboxItem[]): void {
     for (const attempt of attemptsByExpenseId.values()) {
       if (!items.some(({ id }) => id === attempt.item.id))
         attempt.controller.abort();
     }
     cancelTimer?.();
-    if (signal.aborted || !isOnline) return;
+    if (signal.aborted || !isOnline()) return;
 
     let nextDelayMs = Infinity;
     for (const item of getSendableItems(items)) {
@@ -98,16 +98,12 @@ export function createOutboxRunner(context: OutboxContext): () => void {
       cancelTimer = clock.startTimer(runOutbox, nextDelayMs);
   }
 
-  async function dispatchOutbox(): Promise<void> {
-    const isOnline = await network.isOnline();
-    // Dispatching inside the read keeps a write from outdating the items first.
-    await database.read(async (executor) =>
-      dispatchItems(await listOutboxItems(executor), isOnline),
-    );
-  }
-
   function runOutbox(): void {
-    if (!signal.aborted) dispatchOutbox().catch(callbacks.onError);
+    if (signal.aborted) return;
+    // Dispatching inside the read keeps a write from outdating the items first.
+    database
+      .read(async (executor) => dispatchItems(await listOutboxItems(executor)))
+      .catch(callbacks.onError);
   }
 
   signal.addEventListener("abort", () => {

@@ -4,12 +4,13 @@ import type { SessionContext } from "./context";
 import { pullChanges } from "./pull";
 
 const SLOW_PULL_THRESHOLD_MS = 5_000;
-const PULL_RETRY_DELAY_MS = 30_000;
+export const PULL_RETRY_DELAY_MS = 30_000;
 
 type PullSchedulerOptions = {
   /** Whether a failed pull is repeated now. */
   canRetry: () => boolean;
   onPulled: () => void;
+  onFailed: () => void;
 };
 
 /**
@@ -18,7 +19,7 @@ type PullSchedulerOptions = {
  */
 export function createPullScheduler(
   context: SessionContext,
-  { canRetry, onPulled }: PullSchedulerOptions,
+  { canRetry, onPulled, onFailed }: PullSchedulerOptions,
 ): () => Promise<boolean> {
   const { clock, signal, callbacks } = context;
   let lastPull = Promise.resolve(true);
@@ -49,6 +50,7 @@ export function createPullScheduler(
     } catch (error) {
       if (!(error instanceof ApiError)) callbacks.onError(error);
       reportStaleData();
+      onFailed();
       if (!signal.aborted)
         cancelRetry = clock.startTimer(retryPull, PULL_RETRY_DELAY_MS);
       return false;

@@ -4,7 +4,7 @@ import type { SessionContext, SyncContext } from "./context";
 import { createPagePrefetcher } from "./documents";
 import { openEventSocket } from "./event-socket";
 import { createOutboxRunner } from "./outbox-runner";
-import { createPullScheduler } from "./pull-scheduler";
+import { createPullScheduler, PULL_RETRY_DELAY_MS } from "./pull-scheduler";
 
 /** The outbox runner, pulls and event socket of one session. */
 export interface SessionSync {
@@ -21,41 +21,63 @@ export function startSessionSync(
   syncContext: SyncContext,
   { token, ...options }: SessionSyncOptions,
 ): SessionSync {
-  const { appState, network, callbacks } = syncContext;
+  const { appState, clock, network, callbacks } = syncContext;
   const controller = new AbortController();
   const { signal } = controller;
   // Null until the first report of the network.
   let isOnline: boolean | null = null;
   let isInForeground = appState.getStatus() !== "background";
-  let closeSocket: (() => void) | undefined;
+  // Closes the socket when online, and cancels the timer of the next pull when offline.
+  let stopPullTrigger: (() => void) | undefined;
 
   const onUnauthorized = (): void => {
     if (!signal.aborted) options.onUnauthorized();
   };
   const api = createEmployeeApi(syncContext, { token, signal, onUnauthorized });
-  const context = { ...syncContext, api, signal };
+  const context = {
+    ...syncContext,
+    api,
+    signal,
+    isOnline: () => isOnline === true,
+  };
   const prefetchPages = createPagePrefetcher(context);
   const pull = createPullScheduler(context, {
-    canRetry: () => isOnline === true && isInForeground,
+    canRetry: () => isInForeground,
     onPulled() {
+      setOnline(true);
       runOutbox();
       prefetchPages();
     },
+    onFailed: () => void detectDisconnection().catch(callbacks.onError),
   });
-  const runOutbox = createOutboxRunner({ ...context, pull, prefetchPages });
+  const runOutbox = createOutboxRunner({
+    ...context,
+    pull,
+    prefetchPages,
+    detectDisconnection,
+  });
 
   function applyConnectivity(): void {
-    closeSocket?.();
-    closeSocket = undefined;
+    stopPullTrigger?.();
+    stopPullTrigger = undefined;
     runOutbox();
-    if (signal.aborted || !isOnline || !isInForeground) return;
+    if (signal.aborted || !isInForeground) return;
 
-    void pull();
-    closeSocket = openEventSocket(context, {
-      token,
-      onEvent: pull,
-      onUnauthorized,
-    });
+    if (isOnline) {
+      void pull();
+      stopPullTrigger = openEventSocket(context, {
+        token,
+        onEvent: pull,
+        onUnauthorized,
+      });
+    } else {
+      // The system can be wrong: expo-network reports a transport that it does not know as offline.
+      stopPullTrigger = clock.startTimer(pull, PULL_RETRY_DELAY_MS);
+    }
+  }
+
+  async function detectDisconnection(): Promise<void> {
+    if (!(await network.isOnline())) setOnline(false);
   }
 
   function setOnline(value: boolean): void {

@@ -13,6 +13,7 @@ import {
 import {
   checkConvergence,
   checkLocalIntents,
+  checkQueuedSubmits,
   createModel,
   type Model,
 } from "./support/model";
@@ -62,8 +63,9 @@ test(
             const { dataChangeCount } = phone.reported;
             await runStep(model, phone, choice);
             await waitUntilIdle();
-            if (phone.reported.dataChangeCount !== dataChangeCount)
-              await checkLocalIntents(model, phone);
+            if (phone.reported.dataChangeCount === dataChangeCount) continue;
+            await checkLocalIntents(model, phone);
+            await checkQueuedSubmits(model, phone);
           }
           await reconnectAndRetry(model);
           for (const phone of model.phones)

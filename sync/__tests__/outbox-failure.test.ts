@@ -59,6 +59,26 @@ test("a submit whose response is lost is counted once", async () => {
   });
 });
 
+test.each([
+  ["succeeds", null],
+  ["fails", SERVER_ERROR],
+])(
+  "a lost submit is counted once after the response to the next one, if the pull %s",
+  async (_name, pullFault) => {
+    const { phone, api, advanceId } = await createScenario();
+    const firstId = await phone.captureReceipt(advanceId);
+    const secondId = await phone.captureReceipt(advanceId);
+    api.setFault("GET /expenses", pullFault);
+    api.setFault("POST /expenses/:id/submit", "lost_response");
+    await phone.submitExpense(firstId, createFields(30_000));
+    api.setFault("POST /expenses/:id/submit", null);
+    await phone.submitExpense(secondId, createFields(20_000));
+    expect(await phone.getAdvance(advanceId)).toMatchObject({
+      pendingMinor: 50_000,
+    });
+  },
+);
+
 test("a submit stays read-only and pending after its retries run out", async () => {
   const { phone, api, advanceId, exhaustRetries } = await createScenario();
   const id = await phone.captureReceipt(advanceId);
@@ -102,14 +122,46 @@ test("a refused submit is editable again, with its reason and values", async () 
   });
 });
 
-test("a refused submit is not pending", async () => {
-  const { phone, api, advanceId } = await createScenario();
-  api.finance.updateAdvance(advanceId, { budgetMinor: 20_000 });
-  await phone.submitExpense(
-    await phone.captureReceipt(advanceId),
-    createFields(30_000),
-  );
-  expect(await phone.getAdvance(advanceId)).toMatchObject({ pendingMinor: 0 });
+describe("after a submit that exceeds a reduced budget", () => {
+  async function createRefusedSubmit() {
+    const scenario = await createScenario();
+    const { phone, api, advanceId } = scenario;
+    const id = await phone.captureReceipt(advanceId);
+    api.finance.updateAdvance(advanceId, { budgetMinor: 20_000 });
+    await phone.submitExpense(id, createFields(30_000));
+    return { ...scenario, id };
+  }
+
+  test("its total is not pending", async () => {
+    const { phone, advanceId } = await createRefusedSubmit();
+    expect(await phone.getAdvance(advanceId)).toMatchObject({
+      pendingMinor: 0,
+    });
+  });
+
+  test("the new budget appears without the socket", async () => {
+    const { phone, advanceId } = await createRefusedSubmit();
+    expect(await phone.getAdvance(advanceId)).toMatchObject({
+      budgetMinor: 20_000,
+    });
+  });
+
+  test("an offline Retry does not overspend the advance", async () => {
+    const { phone, advanceId, id } = await createRefusedSubmit();
+    await phone.setOnline(false);
+    await phone.retryExpense(id);
+    expect(await phone.getAdvance(advanceId)).toMatchObject({
+      pendingMinor: 0,
+    });
+  });
+
+  test("Retry sends it once the budget is raised", async () => {
+    const { phone, api, advanceId, id } = await createRefusedSubmit();
+    api.finance.updateAdvance(advanceId, { budgetMinor: 30_000 });
+    await phone.pullChanges();
+    await phone.retryExpense(id);
+    expect(api.listExpenses()).toMatchObject([{ status: "submitted" }]);
+  });
 });
 
 test("a refused upload fails at once and cannot be submitted", async () => {

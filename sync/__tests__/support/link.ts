@@ -26,14 +26,15 @@ export function createLink(serverClient: AxiosInstance, network: Network) {
   const serverAdapter = getAdapter(serverClient.defaults.adapter);
   const heldRequests = new Set<HeldRequest>();
   let holdPattern: RegExp | null = null;
+  let isConnected = true;
 
   network.subscribe((isOnline) => {
+    isConnected = isOnline;
     if (!isOnline) heldRequests.forEach((request) => request.dropConnection());
   });
 
   const httpClient = create({
-    async adapter(config) {
-      const isOnline = await network.isOnline();
+    adapter(config) {
       let request!: HeldRequest;
       let serverResponse: Promise<AxiosResponse> | undefined;
 
@@ -59,7 +60,7 @@ export function createLink(serverClient: AxiosInstance, network: Network) {
         config.signal!.addEventListener!("abort", () =>
           reject(new CanceledError()),
         );
-        if (!isOnline || config.signal!.aborted) request.dropConnection();
+        if (!isConnected || config.signal!.aborted) request.dropConnection();
         else if (holdPattern?.test(request.name)) heldRequests.add(request);
         else void request.deliverResponse();
       }).finally(() => heldRequests.delete(request));
@@ -71,6 +72,10 @@ export function createLink(serverClient: AxiosInstance, network: Network) {
     /** Holds each later request whose name matches `pattern`. */
     holdRequests(pattern: RegExp | null) {
       holdPattern = pattern;
+    },
+    /** Carries requests again, while the phone's system still reports no network. */
+    restoreConnection() {
+      isConnected = true;
     },
     listHeldRequests: () => [...heldRequests],
   };

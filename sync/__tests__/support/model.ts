@@ -81,6 +81,23 @@ export async function checkLocalIntents({ receipts }: Model, phone: Phone) {
   }
 }
 
+/** Holds after every step: no stored advance includes a submit that `phone` still adds to it. */
+export async function checkQueuedSubmits({ api }: Model, phone: Phone) {
+  const queuedIds = (await phone.listItems()).map(({ id }) => id);
+  const unconfirmedRecords = api
+    .listExpenses()
+    .filter(
+      ({ status, submissionId }) =>
+        status === "submitted" && queuedIds.includes(submissionId!),
+    );
+  for (const record of unconfirmedRecords) {
+    const advance = await phone.getAdvance(record.advanceId);
+    expect(Date.parse(advance!.updatedAt)).toBeLessThan(
+      Date.parse(record.updatedAt),
+    );
+  }
+}
+
 function checkServerRecord(
   receipt: Receipt,
   record: Expense | undefined,
