@@ -14,6 +14,7 @@ from raseed.extraction.ocr.models import DETECTOR_PATH, FloatArray, run_model
 
 SIZE_MULTIPLE = 32
 MAX_INPUT_WIDTH = 2560
+MAX_INPUT_HEIGHT = 10_000
 MAX_TILE_PIXEL_COUNT = 420_000
 TILE_OVERLAP = 16
 MIN_PIXEL_PROBABILITY = 0.3
@@ -29,7 +30,7 @@ BLANK_MARGIN = 12
 def detect_boxes(image: MatLike, scale: float) -> list[TextBox]:
     """Detect on `image` resized by `scale`; the boxes are in the pixels of `image`."""
     height, width = image.shape
-    scale = min(scale, MAX_INPUT_WIDTH / width)
+    scale = min(scale, MAX_INPUT_WIDTH / width, MAX_INPUT_HEIGHT / height)
     resized_image = resize_image(image, width * scale, height * scale)
     probabilities = cv2.resize(
         _get_text_probabilities(resized_image), None, fx=CONTOUR_SCALE, fy=CONTOUR_SCALE
@@ -44,7 +45,7 @@ def detect_boxes(image: MatLike, scale: float) -> list[TextBox]:
 
 
 def _get_text_probabilities(image: MatLike) -> FloatArray:
-    """Run the detector without the blank rows and columns, which are half of a typical scan."""
+    """Run the detector without the blank rows and columns of `image`."""
     # Closing and opening respond to thin strokes, dark or light, but not to the edge of the paper.
     kernel = np.ones((5, 5), np.uint8)
     contrast = cv2.subtract(
