@@ -5,7 +5,7 @@ from typing import Literal
 from fastapi import APIRouter
 from pydantic import Field
 
-from raseed.dependencies import PublisherDep, SessionDep
+from raseed.dependencies import ResourcesDep, SessionDep
 from raseed.errors import declare_errors
 from raseed.jobs.leases import get_oldest_queued_job_age
 from raseed.schemas import Schema
@@ -21,9 +21,9 @@ class Health(Schema):
 
 
 @router.get("/health", summary="Check the server's dependencies", responses=declare_errors())
-async def get_health(session: SessionDep, publisher: PublisherDep) -> Health:
+async def get_health(session: SessionDep, resources: ResourcesDep) -> Health:
     """Answers 503 without PostgreSQL. Without Redis, only extraction and live events stop."""
-    is_redis_reachable = await publisher.is_redis_reachable()
+    is_redis_reachable = await resources.publisher.is_redis_reachable()
     job_age = await get_oldest_queued_job_age(session)
     return Health(
         redis="ok" if is_redis_reachable else "unavailable",

@@ -16,6 +16,8 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from raseed.text import normalize_characters
+
 MAX_AMOUNT_MINOR = 10**13
 
 _ISO_DATE_PATTERN = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
@@ -36,6 +38,10 @@ def _require_iso_date(value: object) -> object:
     raise ValueError("expected YYYY-MM-DD")
 
 
+def _normalize_natural_key(value: object) -> object:
+    return normalize_characters(value) if isinstance(value, str) else value
+
+
 def _format_timestamp(timestamp: datetime) -> str:
     """Format with a fixed width, so that timestamps also sort correctly as text."""
     return timestamp.astimezone(UTC).isoformat(timespec="milliseconds").replace("+00:00", "Z")
@@ -48,6 +54,10 @@ SingleLineText = Annotated[
 MultilineText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f]*$"),
+]
+# An employee number or an advance reference.
+NaturalKey = Annotated[
+    SingleLineText, Field(min_length=1, max_length=64), BeforeValidator(_normalize_natural_key)
 ]
 
 SignedAmountMinor = Annotated[int, Field(strict=True, ge=-MAX_AMOUNT_MINOR, le=MAX_AMOUNT_MINOR)]

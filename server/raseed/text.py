@@ -12,6 +12,17 @@ def normalize_digits(text: str) -> str:
     return text.translate(_TO_WESTERN_DIGITS)
 
 
+def normalize_characters(text: str) -> str:
+    """Return trimmed `text` with ASCII digits, and without bidi marks or zero-width characters."""
+    if text.isascii():
+        return text.strip()
+    return "".join(
+        str(unicodedata.decimal(character, character))
+        for character in unicodedata.normalize("NFKC", text)
+        if unicodedata.category(character) != "Cf"
+    ).strip()
+
+
 def get_name_key(name: str) -> str:
     """Fold letter case, digits, diacritics, bidi marks, spacing and Arabic spelling variants."""
     characters = unicodedata.normalize("NFKD", normalize_digits(name)).casefold()

@@ -10,10 +10,5 @@ CURRENCY_EXPONENTS: dict[str, int] = {
 }
 
 
-def get_currency_exponent(currency: str) -> int:
-    """Return the number of decimals of `currency`: 2 for SAR, 3 for KWD, 0 for JPY."""
-    return CURRENCY_EXPONENTS[currency]
-
-
 def convert_to_major_units(amount_minor: int, currency_exponent: int) -> Decimal:
     return Decimal(amount_minor).scaleb(-currency_exponent)

@@ -10,7 +10,7 @@ from raseed.advances.finance_schemas import (
     FinanceAdvance,
 )
 from raseed.audit.dependencies import FinanceActorDep
-from raseed.dependencies import NotifierDep, PathId, ResourcesDep, SessionDep
+from raseed.dependencies import PathId, ResourcesDep, SessionDep
 from raseed.errors import ErrorCode, declare_errors
 from raseed.pagination import Page
 
@@ -28,11 +28,10 @@ async def assign_advance(
     actor: FinanceActorDep,
     session: SessionDep,
     resources: ResourcesDep,
-    notifier: NotifierDep,
     background_tasks: BackgroundTasks,
 ) -> FinanceAdvance:
     advance, employee = await finance_service.assign_advance(session, resources, actor, body)
-    background_tasks.add_task(notifier.notify_advance_assigned, employee, advance)
+    background_tasks.add_task(resources.notifier.notify_advance_assigned, employee, advance)
     return advance
 
 

@@ -4,10 +4,9 @@ from pydantic import AfterValidator, Field
 
 from raseed.advances.currencies import CURRENCY_EXPONENTS
 from raseed.advances.schemas import Advance
-from raseed.employees.schemas import Code
 from raseed.models import AdvanceStatus
 from raseed.pagination import PageQuery
-from raseed.schemas import MultilineText, PositiveAmountMinor, Schema, SingleLineText
+from raseed.schemas import MultilineText, NaturalKey, PositiveAmountMinor, Schema, SingleLineText
 
 MAX_TERMS_LENGTH = 50_000
 
@@ -32,8 +31,8 @@ class FinanceAdvance(Advance):
 
 
 class AdvanceAssignRequest(Schema):
-    reference: Code
-    employee_no: Code
+    reference: NaturalKey
+    employee_no: NaturalKey
     project_name: ProjectName
     budget_minor: PositiveAmountMinor
     currency: CurrencyCode
@@ -50,5 +49,5 @@ class AdvanceUpdateRequest(Schema):
 
 class AdvanceListQuery(PageQuery):
     status: AdvanceStatus | None = None
-    employee_no: Code | None = None
-    reference: Code | None = None
+    employee_no: NaturalKey | None = None
+    reference: NaturalKey | None = None

@@ -10,7 +10,7 @@ from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from raseed.advances.balances import APPROVED_MINOR, PENDING_MINOR
-from raseed.advances.currencies import get_currency_exponent
+from raseed.advances.currencies import CURRENCY_EXPONENTS
 from raseed.advances.finance_schemas import (
     AdvanceAssignRequest,
     AdvanceListQuery,
@@ -21,6 +21,7 @@ from raseed.advances.service import AdvanceNotActiveError, update_advance_column
 from raseed.audit.schemas import AuditAction
 from raseed.audit.service import Actor, record_audit_event
 from raseed.changes import commit_change, lock_employee
+from raseed.database import execute_statement
 from raseed.errors import ApiError, ErrorCode, FieldErrorCode, NotFoundError, ValidationFailedError
 from raseed.models import Advance, AdvanceStatus, Employee, Expense, ExpenseStatus
 from raseed.pagination import Keyset, Page
@@ -59,14 +60,12 @@ async def list_advances(session: AsyncSession, query: AdvanceListQuery) -> Page[
         statement = statement.where(col(Employee.employee_no) == query.employee_no)
     if query.reference:
         statement = statement.where(col(Advance.reference) == query.reference)
-    connection = await session.connection()
-    result = await connection.execute(_KEYSET.limit_statement(statement, query))
+    result = await execute_statement(session, _KEYSET.limit_statement(statement, query))
     return _KEYSET.build_page([FinanceAdvance(**row) for row in result.mappings()], query)
 
 
 async def get_advance(session: AsyncSession, advance_id: UUID) -> FinanceAdvance:
-    connection = await session.connection()
-    result = await connection.execute(_SELECT_ADVANCES.where(col(Advance.id) == advance_id))
+    result = await execute_statement(session, _SELECT_ADVANCES.where(col(Advance.id) == advance_id))
     row = result.mappings().first()
     if row is None:
         raise NotFoundError("Advance")
@@ -82,7 +81,7 @@ async def assign_advance(
     row = Advance(
         **request.model_dump(by_alias=False, exclude={"employee_no"}),
         employee_id=employee.id,
-        currency_exponent=get_currency_exponent(request.currency),
+        currency_exponent=CURRENCY_EXPONENTS[request.currency],
         assigned_at=resources.clock(),
         updated_at=changed_at,
     )

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from raseed.auth import profile, schemas, sessions, sign_in
 from raseed.auth.dependencies import EmployeeDep
-from raseed.dependencies import PublisherDep, ResourcesDep, SessionDep
+from raseed.dependencies import ResourcesDep, SessionDep
 from raseed.errors import ErrorCode, declare_errors
 
 router = APIRouter(tags=["Account"])
@@ -42,8 +42,8 @@ async def verify_code(
     status_code=204,
     responses=declare_errors(ErrorCode.UNAUTHORIZED),
 )
-async def end_session(employee: EmployeeDep, session: SessionDep, publisher: PublisherDep) -> None:
-    await sessions.end_session(session, publisher, employee)
+async def end_session(employee: EmployeeDep, session: SessionDep, resources: ResourcesDep) -> None:
+    await sessions.end_session(session, resources.publisher, employee)
 
 
 @router.get(

@@ -13,12 +13,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 from raseed.auth import schemas
 from raseed.auth.sessions import encode_token, start_session
 from raseed.clock import get_day_bounds
-from raseed.employees.identifiers import Identifier, normalize_characters, parse_identifier
+from raseed.employees.identifiers import Identifier, parse_identifier
 from raseed.errors import ApiError, ErrorCode, TooManyRequestsError
 from raseed.models import Employee, SignInState
 from raseed.notifications.transports import DeliveryError
 from raseed.resources import Resources
 from raseed.settings import Settings
+from raseed.text import normalize_characters
 
 CODE_DIGIT_COUNT = 6
 CODE_LIFETIME = timedelta(minutes=10)

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, File, Path, Response
 
 from raseed.auth.dependencies import EmployeeDep
-from raseed.dependencies import PathId, ResourcesDep, SessionDep, SettingsDep
+from raseed.dependencies import PathId, ResourcesDep, SessionDep
 from raseed.documents import responses, schemas, service
 from raseed.errors import ErrorCode, declare_errors
 
@@ -44,10 +44,10 @@ async def upload_document(
     responses=responses.FILE_RESPONSES,
 )
 async def get_document_file(
-    document_id: PathId, employee: EmployeeDep, session: SessionDep, settings: SettingsDep
+    document_id: PathId, employee: EmployeeDep, session: SessionDep, resources: ResourcesDep
 ) -> Response:
     document = await service.get_own_document(session, employee.id, document_id)
-    return await responses.create_file_response(settings, document)
+    return await responses.create_file_response(resources.settings, document)
 
 
 @router.get(
@@ -61,8 +61,8 @@ async def get_document_page(
     page_number: Annotated[int, Path(alias="pageNumber", ge=1)],
     employee: EmployeeDep,
     session: SessionDep,
-    settings: SettingsDep,
+    resources: ResourcesDep,
 ) -> Response:
     """The extraction job renders the pages; until then the response is 404."""
     document = await service.get_own_document(session, employee.id, document_id)
-    return await responses.create_page_response(settings, document, page_number)
+    return await responses.create_page_response(resources.settings, document, page_number)

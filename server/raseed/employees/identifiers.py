@@ -1,12 +1,13 @@
 """Canonical forms of email addresses and phone numbers, from typed or pasted text."""
 
 import re
-import unicodedata
 from dataclasses import dataclass
 from typing import Literal
 
 import email_validator
 import phonenumbers
+
+from raseed.text import normalize_characters
 
 # The company's SMTP server decides what is deliverable, and it may serve `.local` or `.test`.
 email_validator.SPECIAL_USE_DOMAIN_NAMES.clear()
@@ -22,17 +23,6 @@ class Identifier:
 
     kind: Literal["email", "phone"]
     value: str
-
-
-def normalize_characters(text: str) -> str:
-    """Return trimmed `text` with ASCII digits, and without bidi marks or zero-width characters."""
-    if text.isascii():
-        return text.strip()
-    return "".join(
-        str(unicodedata.decimal(character, character))
-        for character in unicodedata.normalize("NFKC", text)
-        if unicodedata.category(character) != "Cf"
-    ).strip()
 
 
 def normalize_email(text: str) -> str | None:

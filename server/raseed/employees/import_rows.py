@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from pydantic import ValidationError
 
-from raseed.employees.identifiers import normalize_characters, normalize_email, normalize_phone
+from raseed.employees.identifiers import normalize_email, normalize_phone
 from raseed.employees.import_columns import (
     ACTIVE_VALUES,
     MISSING_VALUES,
@@ -18,6 +18,7 @@ from raseed.employees.import_columns import (
 from raseed.employees.import_table import Row, Table, read_table
 from raseed.employees.schemas import EmployeeRecord
 from raseed.errors import ImportRowProblem, InvalidImportError
+from raseed.text import normalize_characters
 
 MAX_QUOTED_VALUE_LENGTH = 80
 MAX_SUMMARIZED_PROBLEM_COUNT = 20

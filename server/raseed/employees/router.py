@@ -3,11 +3,12 @@ from typing import Annotated
 from fastapi import APIRouter, Path, Query, UploadFile
 
 from raseed.body_limit import check_file_size
-from raseed.dependencies import PublisherDep, SessionDep, SettingsDep
+from raseed.dependencies import ResourcesDep, SessionDep
 from raseed.employees import service
-from raseed.employees.schemas import Code, EmployeeSaveRequest, FinanceEmployee, ImportResult
+from raseed.employees.schemas import EmployeeSaveRequest, FinanceEmployee, ImportResult
 from raseed.errors import ErrorCode, declare_errors
 from raseed.pagination import Page, PageQuery
+from raseed.schemas import NaturalKey
 
 router = APIRouter()
 
@@ -25,11 +26,11 @@ async def list_employees(
     responses=declare_errors(ErrorCode.INVALID_IMPORT),
 )
 async def import_employees(
-    file: UploadFile, session: SessionDep, publisher: PublisherDep, settings: SettingsDep
+    file: UploadFile, session: SessionDep, resources: ResourcesDep
 ) -> ImportResult:
     content = await file.read()
     check_file_size(len(content))
-    return await service.import_employees(session, publisher, content, settings.phone_region)
+    return await service.import_employees(session, resources, content)
 
 
 @router.put(
@@ -39,10 +40,9 @@ async def import_employees(
     responses=declare_errors(ErrorCode.DUPLICATE_IDENTIFIER, ErrorCode.NOT_FOUND),
 )
 async def save_employee(
-    employee_no: Annotated[Code, Path(alias="employeeNo")],
+    employee_no: Annotated[NaturalKey, Path(alias="employeeNo")],
     body: EmployeeSaveRequest,
     session: SessionDep,
-    publisher: PublisherDep,
-    settings: SettingsDep,
+    resources: ResourcesDep,
 ) -> FinanceEmployee:
-    return await service.save_employee(session, publisher, employee_no, body, settings.phone_region)
+    return await service.save_employee(session, resources, employee_no, body)

@@ -1,20 +1,9 @@
 from typing import Annotated
 
-from pydantic import BeforeValidator, Field, StrictBool
+from pydantic import Field, StrictBool
 
 from raseed.auth.schemas import Employee
-from raseed.employees.identifiers import normalize_characters
-from raseed.schemas import Schema, SingleLineText
-
-
-def _normalize_code(value: object) -> object:
-    return normalize_characters(value) if isinstance(value, str) else value
-
-
-# An employee number or an advance reference. Equal codes match whichever digits they are typed in.
-Code = Annotated[
-    SingleLineText, Field(min_length=1, max_length=64), BeforeValidator(_normalize_code)
-]
+from raseed.schemas import NaturalKey, Schema, SingleLineText
 
 
 class EmployeeSaveRequest(Schema):
@@ -31,7 +20,7 @@ class EmployeeSaveRequest(Schema):
 class EmployeeRecord(EmployeeSaveRequest):
     """An employee to store. Its email and phone are in canonical form."""
 
-    employee_no: Code
+    employee_no: NaturalKey
 
 
 class FinanceEmployee(Employee):

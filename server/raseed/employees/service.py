@@ -9,7 +9,6 @@ from raseed.employees.directory import IdentifierConflictError, store_employees
 from raseed.employees.identifiers import normalize_email, normalize_phone
 from raseed.employees.import_rows import create_import_error, parse_employee_list
 from raseed.employees.schemas import (
-    Code,
     EmployeeRecord,
     EmployeeSaveRequest,
     FinanceEmployee,
@@ -22,13 +21,14 @@ from raseed.errors import (
     ImportRowProblem,
     ValidationFailedError,
 )
-from raseed.events.publisher import ChangePublisher
 from raseed.models import Employee
 from raseed.pagination import Keyset, Page, PageQuery
+from raseed.resources import Resources
+from raseed.schemas import NaturalKey
 
 EMPLOYEE_KEYSET = Keyset[FinanceEmployee](
     columns=[col(Employee.employee_no)],
-    key_adapter=TypeAdapter(tuple[Code]),
+    key_adapter=TypeAdapter(tuple[NaturalKey]),
     get_key=lambda employee: (employee.employee_no,),
 )
 
@@ -42,15 +42,11 @@ async def list_employees(session: AsyncSession, query: PageQuery) -> Page[Financ
 
 
 async def save_employee(
-    session: AsyncSession,
-    publisher: ChangePublisher,
-    employee_no: str,
-    request: EmployeeSaveRequest,
-    phone_region: str,
+    session: AsyncSession, resources: Resources, employee_no: str, request: EmployeeSaveRequest
 ) -> FinanceEmployee:
-    record = _create_record(employee_no, request, phone_region)
+    record = _create_record(employee_no, request, resources.settings.phone_region)
     try:
-        await store_employees(session, publisher, [record], updates_phones=True)
+        await store_employees(session, resources.publisher, [record], updates_phones=True)
     except IdentifierConflictError as error:
         raise ApiError(ErrorCode.DUPLICATE_IDENTIFIER, str(error)) from error
     employees = await session.exec(
@@ -60,15 +56,17 @@ async def save_employee(
 
 
 async def import_employees(
-    session: AsyncSession, publisher: ChangePublisher, content: bytes, phone_region: str
+    session: AsyncSession, resources: Resources, content: bytes
 ) -> ImportResult:
     """Store every employee in the file `content`, or none. Other employees stay as they are."""
-    employee_list = await run_in_threadpool(parse_employee_list, content, phone_region)
+    employee_list = await run_in_threadpool(
+        parse_employee_list, content, resources.settings.phone_region
+    )
     records = employee_list.records_by_row_number
     try:
         created_count = await store_employees(
             session,
-            publisher,
+            resources.publisher,
             list(records.values()),
             updates_phones=employee_list.has_phone_column,
         )

@@ -8,8 +8,10 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from raseed.database import execute_statement
 from raseed.errors import NotFoundError
 from raseed.expenses.finance_schemas import MAX_DUPLICATE_COUNT, ExpenseListQuery, FinanceExpense
+from raseed.expenses.rows import DOCUMENT_COLUMNS, build_expense_fields
 from raseed.models import Advance, Document, Employee, Expense, ExpenseStatus, Submission
 from raseed.pagination import Keyset, Page
 
@@ -43,11 +45,7 @@ _SELECT_EXPENSES = (
         col(Expense.extraction),
         col(Expense.extraction_error),
         col(Expense.created_at),
-        col(Document.id).label("document_id"),
-        col(Document.mime_type),
-        col(Document.size_bytes),
-        col(Document.storage_key),
-        col(Document.pages),
+        *DOCUMENT_COLUMNS,
         col(Employee.employee_no),
         col(Employee.full_name).label("employee_name"),
         col(Advance.reference).label("advance_reference"),
@@ -76,15 +74,13 @@ async def list_expenses(session: AsyncSession, query: ExpenseListQuery) -> Page[
         statement = statement.where(col(Submission.advance_id) == query.advance_id)
     if query.employee_no:
         statement = statement.where(col(Employee.employee_no) == query.employee_no)
-    connection = await session.connection()
-    result = await connection.execute(_KEYSET.limit_statement(statement, query))
+    result = await execute_statement(session, _KEYSET.limit_statement(statement, query))
     return _KEYSET.build_page([_build_expense(row) for row in result.mappings()], query)
 
 
 async def get_expense(session: AsyncSession, expense_id: UUID) -> FinanceExpense:
-    connection = await session.connection()
-    result = await connection.execute(
-        _SELECT_EXPENSES.where(col(Submission.expense_id) == expense_id)
+    result = await execute_statement(
+        session, _SELECT_EXPENSES.where(col(Submission.expense_id) == expense_id)
     )
     row = result.mappings().first()
     if row is None:
@@ -93,14 +89,8 @@ async def get_expense(session: AsyncSession, expense_id: UUID) -> FinanceExpense
 
 
 def _build_expense(row: RowMapping) -> FinanceExpense:
-    return FinanceExpense.model_validate(
-        {
-            **row,
-            "id": row["expense_id"],
-            "document": {**row, "id": row["document_id"]},
-            "extraction": row["extraction"]
-            and {**row["extraction"], "expense_id": row["expense_id"]},
-            "updated_at": row["decided_at"] or row["submitted_at"],
-            "deleted_at": None,
-        }
+    return FinanceExpense(
+        **build_expense_fields(row, row["expense_id"]),
+        updated_at=row["decided_at"] or row["submitted_at"],
+        deleted_at=None,
     )

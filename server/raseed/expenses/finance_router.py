@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, BackgroundTasks, Query
 
 from raseed.audit.dependencies import FinanceActorDep
-from raseed.dependencies import NotifierDep, PathId, ResourcesDep, SessionDep
+from raseed.dependencies import PathId, ResourcesDep, SessionDep
 from raseed.errors import ErrorCode, declare_errors
 from raseed.expenses import finance_queries
 from raseed.expenses.finance_schemas import (
@@ -63,11 +63,10 @@ async def reject_expense(
     actor: FinanceActorDep,
     session: SessionDep,
     resources: ResourcesDep,
-    notifier: NotifierDep,
     background_tasks: BackgroundTasks,
 ) -> FinanceExpense:
     decision = Decision(expense_id, body.submission_id, ExpenseStatus.REJECTED, body.reason)
     expense, employee = await decide_expense(session, resources, actor, decision)
     if employee and employee.is_active:
-        background_tasks.add_task(notifier.notify_expense_rejected, employee, expense)
+        background_tasks.add_task(resources.notifier.notify_expense_rejected, employee, expense)
     return expense

@@ -3,11 +3,10 @@ from uuid import UUID
 
 from pydantic import Field
 
-from raseed.employees.schemas import Code
 from raseed.expenses.schemas import Expense
 from raseed.models import ExpenseStatus
 from raseed.pagination import PageQuery
-from raseed.schemas import MultilineText, Schema, Timestamp
+from raseed.schemas import MultilineText, NaturalKey, Schema, Timestamp
 
 MAX_DUPLICATE_COUNT = 100
 
@@ -37,7 +36,7 @@ class FinanceExpense(Expense):
 class ExpenseListQuery(PageQuery):
     status: ExpenseStatus | None = None
     advance_id: UUID | None = None
-    employee_no: Code | None = None
+    employee_no: NaturalKey | None = None
 
 
 class ApproveRequest(Schema):

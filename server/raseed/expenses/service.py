@@ -19,6 +19,7 @@ from raseed.documents.storage import delete_files
 from raseed.errors import ApiError, ErrorCode, NotFoundError
 from raseed.expenses import schemas
 from raseed.expenses.prefill import get_edited_fields, get_prefilled_fields
+from raseed.expenses.rows import DOCUMENT_COLUMNS, build_expense_fields
 from raseed.models import Document, Expense, ExpenseStatus, ExtractionJob, Submission
 from raseed.resources import Resources
 
@@ -26,14 +27,7 @@ EXPENSE_PAGE_SIZE = 500
 
 # Every pull and submit runs these, so they are built once and read as rows, without the ORM.
 _SELECT_OWN_EXPENSES: Select[*tuple[Any, ...]] = (
-    select(
-        Expense,
-        col(Document.id).label("document_id"),
-        col(Document.mime_type),
-        col(Document.size_bytes),
-        col(Document.storage_key),
-        col(Document.pages),
-    )
+    select(Expense, *DOCUMENT_COLUMNS)
     .join_from(Expense, Document)
     .where(col(Expense.employee_id) == bindparam("employee_id"))
 )
@@ -153,8 +147,4 @@ async def delete_expense(
 
 
 def _convert_row(row: RowMapping) -> schemas.Expense:
-    fields = dict(row, expense_id=row["id"])
-    fields["document"] = {**fields, "id": row["document_id"]}
-    if row["extraction"]:
-        fields["extraction"] = {**row["extraction"], "expense_id": row["id"]}
-    return schemas.Expense.model_validate(fields)
+    return schemas.Expense.model_validate(build_expense_fields(row, row["id"]))

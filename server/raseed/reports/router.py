@@ -2,7 +2,7 @@ from typing import Annotated, Any
 
 from fastapi import APIRouter, Depends, Query, Response
 
-from raseed.dependencies import NowDep, PathId, SessionDep, SettingsDep
+from raseed.dependencies import PathId, ResourcesDep, SessionDep
 from raseed.errors import ErrorCode, declare_errors
 from raseed.models import Language
 from raseed.reports.context import ReportContext
@@ -17,9 +17,9 @@ router = APIRouter()
 
 
 async def get_report_context(
-    settings: SettingsDep, now: NowDep, locale: Language = Language.AR
+    resources: ResourcesDep, locale: Language = Language.AR
 ) -> ReportContext:
-    return ReportContext(locale, settings, now)
+    return ReportContext(locale, resources.settings, resources.clock())
 
 
 ReportContextDep = Annotated[ReportContext, Depends(get_report_context)]
