@@ -38,6 +38,13 @@ def _require_iso_date(value: object) -> object:
     raise ValueError("expected YYYY-MM-DD")
 
 
+def _require_iso_timestamp(value: object) -> object:
+    """Refuse numbers such as 20270108120000, which pydantic would read as Unix time."""
+    if isinstance(value, str) and _ISO_DATE_PATTERN.match(value):
+        return value
+    raise ValueError("expected an RFC 3339 timestamp")
+
+
 def _normalize_natural_key(value: object) -> object:
     return normalize_characters(value) if isinstance(value, str) else value
 
@@ -69,12 +76,11 @@ Timestamp = Annotated[
     PlainSerializer(_format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
-# An empty `?since=` means no cursor. The bounds keep the conversion to UTC from overflowing.
-SinceCursor = Annotated[
-    Annotated[
-        AwareDatetime,
-        Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC)),
-    ]
-    | None,
-    BeforeValidator(lambda text: text or None),
+# The bounds keep the conversion to UTC from overflowing.
+CursorTimestamp = Annotated[
+    AwareDatetime,
+    Field(ge=datetime.min.replace(tzinfo=UTC), le=datetime.max.replace(tzinfo=UTC)),
+    BeforeValidator(_require_iso_timestamp),
 ]
+# An empty `?since=` means no cursor.
+SinceCursor = Annotated[CursorTimestamp | None, BeforeValidator(lambda text: text or None)]

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
@@ -26,6 +26,7 @@ from raseed.errors import ApiError, ErrorCode, FieldErrorCode, NotFoundError, Va
 from raseed.models import Advance, AdvanceStatus, Employee, Expense, ExpenseStatus
 from raseed.pagination import Keyset, Page
 from raseed.resources import Resources
+from raseed.schemas import CursorTimestamp
 
 _DRAFT_COUNT = (
     select(func.count())
@@ -47,7 +48,7 @@ _SELECT_ADVANCES = select(
 ).join_from(Advance, Employee)
 _KEYSET = Keyset[FinanceAdvance](
     columns=[col(Advance.assigned_at), col(Advance.id)],
-    key_adapter=TypeAdapter(tuple[AwareDatetime, UUID]),
+    key_adapter=TypeAdapter(tuple[CursorTimestamp, UUID]),
     get_key=lambda advance: (advance.assigned_at, advance.id),
 )
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from pydantic import AwareDatetime, TypeAdapter
+from pydantic import TypeAdapter
 from sqlalchemy import RowMapping, and_, func, or_, select
 from sqlalchemy.orm import aliased
 from sqlmodel import col
@@ -14,6 +14,7 @@ from raseed.expenses.finance_schemas import MAX_DUPLICATE_COUNT, ExpenseListQuer
 from raseed.expenses.rows import DOCUMENT_COLUMNS, build_expense_fields
 from raseed.models import Advance, Document, Employee, Expense, ExpenseStatus, Submission
 from raseed.pagination import Keyset, Page
+from raseed.schemas import CursorTimestamp
 
 _Other = aliased(Submission)
 _DUPLICATE_EXPENSE_IDS = func.array(
@@ -61,7 +62,7 @@ _SELECT_EXPENSES = (
 )
 _KEYSET = Keyset[FinanceExpense](
     columns=[col(Submission.submitted_at), col(Submission.expense_id)],
-    key_adapter=TypeAdapter(tuple[AwareDatetime, UUID]),
+    key_adapter=TypeAdapter(tuple[CursorTimestamp, UUID]),
     get_key=lambda expense: (expense.submitted_at, expense.id),
 )
 

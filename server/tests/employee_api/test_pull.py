@@ -1,6 +1,7 @@
 """The `since` cursor of GET /advances and GET /expenses."""
 
 import asyncio
+from datetime import datetime, timedelta, timezone
 
 import pytest
 
@@ -16,11 +17,24 @@ async def test_cursor_excludes_the_record_that_it_came_from(employee, advance):
     assert await pull_changes(employee, "/advances", advance["updatedAt"]) == []
 
 
+@pytest.mark.parametrize("offset_hours", [-8, 3])
+async def test_cursor_is_the_same_instant_in_any_time_zone(
+    finance, employee, advance, offset_hours
+):
+    newer_advance = await finance.create_active_advance(employee)
+    time_zone = timezone(timedelta(hours=offset_hours))
+    cursor = datetime.fromisoformat(advance["updatedAt"]).astimezone(time_zone)
+
+    assert await pull_changes(employee, "/advances", cursor.isoformat()) == [newer_advance]
+
+
 async def test_empty_cursor_returns_everything(employee, advance):
     assert await pull_changes(employee, "/advances", "") == [advance]
 
 
-@pytest.mark.parametrize("since", ["yesterday", "2027-01-01T00:00:00", "0001-01-01T00:00:00+03:00"])
+@pytest.mark.parametrize(
+    "since", ["yesterday", "20270108120000", "2027-01-01T00:00:00", "0001-01-01T00:00:00+03:00"]
+)
 async def test_invalid_cursor_is_refused(employee, since):
     response = await employee.get("/expenses", params={"since": since})
 

@@ -1,4 +1,5 @@
 import base64
+from uuid import uuid4
 
 import pytest
 
@@ -38,6 +39,15 @@ async def test_deciding_a_page_skips_no_pending_expense(finance, employee, advan
 @pytest.mark.parametrize("cursor", ["%", "صفحة", base64.b64encode(rb'["\u0000"]').decode()])
 async def test_malformed_cursor_is_refused(finance, cursor):
     response = await finance.get("/finance/employees", params={"cursor": cursor})
+
+    assert read_json(response, 422)["fields"] == {"cursor": "invalid"}
+
+
+@pytest.mark.parametrize("path", ["advances", "expenses"])
+async def test_cursor_timestamp_outside_the_utc_range_is_refused(finance, path):
+    cursor = base64.urlsafe_b64encode(f'["0001-01-01T00:00:00+03:00", "{uuid4()}"]'.encode())
+
+    response = await finance.get(f"/finance/{path}", params={"cursor": cursor.decode()})
 
     assert read_json(response, 422)["fields"] == {"cursor": "invalid"}
 
