@@ -3,8 +3,9 @@
 from typing import Any
 
 from psycopg.conninfo import conninfo_to_dict
-from sqlalchemy import CursorResult, Executable, NullPool, exc
+from sqlalchemy import ColumnElement, CursorResult, Executable, NullPool, exc, func
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.orm import Mapped
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from raseed.connection_pool import FairQueuePool
@@ -46,6 +47,11 @@ async def execute_statement(
     """Execute in the session's transaction, without the ORM's identity map and unit of work."""
     connection = await session.connection()
     return await connection.execute(statement, parameters)
+
+
+def match_natural_key(column: Mapped[str], key: str) -> ColumnElement[bool]:
+    """Compare without letter case, as the unique index of `column` does."""
+    return func.lower(column) == func.lower(key)
 
 
 def _create_engine(settings: DatabaseSettings, pool_options: dict[str, Any]) -> AsyncEngine:

@@ -76,6 +76,9 @@ def create_employee_table() -> None:
         sa.UniqueConstraint("employee_no", name="uq_employee_employee_no"),
         sa.UniqueConstraint("phone", deferrable=True, name="uq_employee_phone"),
     )
+    op.create_index(
+        "uq_employee_lower_employee_no", "employee", [sa.text("lower(employee_no)")], unique=True
+    )
 
 
 def create_advance_table() -> None:
@@ -103,7 +106,9 @@ def create_advance_table() -> None:
         ),
         sa.ForeignKeyConstraint(["employee_id"], ["employee.id"], name="fk_advance_employee_id"),
         sa.PrimaryKeyConstraint("id", name="pk_advance"),
-        sa.UniqueConstraint("reference", name="uq_advance_reference"),
+    )
+    op.create_index(
+        "uq_advance_lower_reference", "advance", [sa.text("lower(reference)")], unique=True
     )
     op.create_index("ix_advance_assigned_at_id", "advance", ["assigned_at", "id"])
     op.create_index(

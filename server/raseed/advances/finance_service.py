@@ -21,7 +21,7 @@ from raseed.advances.service import AdvanceNotActiveError, update_advance_column
 from raseed.audit.schemas import AuditAction
 from raseed.audit.service import Actor, record_audit_event
 from raseed.changes import commit_change, lock_employee
-from raseed.database import execute_statement
+from raseed.database import execute_statement, match_natural_key
 from raseed.errors import ApiError, ErrorCode, FieldErrorCode, NotFoundError, ValidationFailedError
 from raseed.models import Advance, AdvanceStatus, Employee, Expense, ExpenseStatus
 from raseed.pagination import Keyset, Page
@@ -58,9 +58,9 @@ async def list_advances(session: AsyncSession, query: AdvanceListQuery) -> Page[
     if query.status:
         statement = statement.where(col(Advance.status) == query.status)
     if query.employee_no:
-        statement = statement.where(col(Employee.employee_no) == query.employee_no)
+        statement = statement.where(match_natural_key(col(Employee.employee_no), query.employee_no))
     if query.reference:
-        statement = statement.where(col(Advance.reference) == query.reference)
+        statement = statement.where(match_natural_key(col(Advance.reference), query.reference))
     result = await execute_statement(session, _KEYSET.limit_statement(statement, query))
     return _KEYSET.build_page([FinanceAdvance(**row) for row in result.mappings()], query)
 
@@ -180,7 +180,9 @@ async def settle_advance(
 
 async def _get_active_employee(session: AsyncSession, employee_no: str) -> Employee:
     employee = await session.scalar(
-        select(Employee).where(col(Employee.employee_no) == employee_no, col(Employee.is_active))
+        select(Employee).where(
+            match_natural_key(col(Employee.employee_no), employee_no), col(Employee.is_active)
+        )
     )
     if employee is None:
         error = ValidationFailedError({"employeeNo": FieldErrorCode.INVALID})

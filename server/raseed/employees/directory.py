@@ -84,7 +84,7 @@ async def store_employees(
     changed_entries: list[DirectoryEntry] = []
     deactivated_employee_ids: list[UUID] = []
     for record in records:
-        stored = stored_entries.get(record.employee_no)
+        stored = stored_entries.get(record.lookup_key)
         entry = _merge_record(record, stored.entry if stored else None, updates_phones)
         if stored is None or entry != stored.entry:
             changed_entries.append(entry)
@@ -100,30 +100,33 @@ async def store_employees(
     await session.commit()
     # A socket checks its session at each event, so this closes the deactivated employees' sockets.
     await publisher.publish_change(*deactivated_employee_ids)
-    return sum(record.employee_no not in stored_entries for record in records)
+    return sum(record.lookup_key not in stored_entries for record in records)
 
 
 async def _load_related_entries(
     connection: AsyncConnection, records: Sequence[EmployeeRecord]
 ) -> dict[str, StoredEntry]:
-    """Load, by employee number, each employee who has the number, email or phone of a record."""
+    """Load, by `lookup_key`, each employee who has the number, email or phone of a record."""
     conditions = [
-        getattr(Employee, field_name)
-        == any_(literal([getattr(record, field_name) for record in records], ARRAY(String)))
-        for field_name in ("employee_no", "email", "phone")
+        expression == any_(literal(values, ARRAY(String)))
+        for expression, values in (
+            (func.lower(Employee.employee_no), [record.lookup_key for record in records]),
+            (col(Employee.email), [record.email for record in records]),
+            (col(Employee.phone), [record.phone for record in records]),
+        )
     ]
     entry_columns = [getattr(Employee, field_name) for field_name in DirectoryEntry._fields]
     rows = await connection.execute(
         select(col(Employee.id), *entry_columns).where(or_(*conditions))
     )
-    return {row.employee_no: StoredEntry(row.id, DirectoryEntry(*row[1:])) for row in rows}
+    return {row.employee_no.lower(): StoredEntry(row.id, DirectoryEntry(*row[1:])) for row in rows}
 
 
 def _find_conflicts(
     records: Sequence[EmployeeRecord], stored_entries: dict[str, StoredEntry]
 ) -> list[IdentifierConflict]:
-    other_employee_nos = stored_entries.keys() - {record.employee_no for record in records}
-    other_entries = [stored_entries[employee_no].entry for employee_no in other_employee_nos]
+    other_keys = stored_entries.keys() - {record.lookup_key for record in records}
+    other_entries = [stored_entries[key].entry for key in other_keys]
     owners = {
         value: entry.employee_no for entry in other_entries for value in (entry.email, entry.phone)
     }
@@ -140,7 +143,7 @@ def _merge_record(
 ) -> DirectoryEntry:
     was_active = stored_entry.is_active if stored_entry else True
     return DirectoryEntry(
-        employee_no=record.employee_no,
+        employee_no=(stored_entry or record).employee_no,
         full_name=record.full_name,
         email=record.email,
         phone=stored_entry.phone if stored_entry and not updates_phones else record.phone,

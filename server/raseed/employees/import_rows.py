@@ -183,7 +183,7 @@ def _find_repeated_values(records: dict[int, EmployeeRecord]) -> Iterator[Import
         ):
             if value is None:
                 continue
-            first_row_number = first_row_numbers.setdefault((column, value), row_number)
+            first_row_number = first_row_numbers.setdefault((column, value.lower()), row_number)
             if first_row_number != row_number:
                 explanation = f"is also in row {first_row_number}"
                 yield _create_problem(row_number, column, value, "duplicate", explanation)

@@ -22,6 +22,11 @@ class EmployeeRecord(EmployeeSaveRequest):
 
     employee_no: NaturalKey
 
+    @property
+    def lookup_key(self) -> str:
+        """Employee numbers match without letter case."""
+        return self.employee_no.lower()
+
 
 class FinanceEmployee(Employee):
     is_active: bool

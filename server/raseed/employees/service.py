@@ -5,6 +5,7 @@ from pydantic import TypeAdapter
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from raseed.database import match_natural_key
 from raseed.employees.directory import IdentifierConflictError, store_employees
 from raseed.employees.identifiers import normalize_email, normalize_phone
 from raseed.employees.import_rows import create_import_error, parse_employee_list
@@ -50,7 +51,7 @@ async def save_employee(
     except IdentifierConflictError as error:
         raise ApiError(ErrorCode.DUPLICATE_IDENTIFIER, str(error)) from error
     employees = await session.exec(
-        select(Employee).where(Employee.employee_no == record.employee_no)
+        select(Employee).where(match_natural_key(col(Employee.employee_no), employee_no))
     )
     return FinanceEmployee.model_validate(employees.one(), from_attributes=True)
 

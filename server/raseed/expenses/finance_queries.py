@@ -8,7 +8,7 @@ from sqlalchemy.orm import aliased
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from raseed.database import execute_statement
+from raseed.database import execute_statement, match_natural_key
 from raseed.errors import NotFoundError
 from raseed.expenses.finance_schemas import MAX_DUPLICATE_COUNT, ExpenseListQuery, FinanceExpense
 from raseed.expenses.rows import DOCUMENT_COLUMNS, build_expense_fields
@@ -74,7 +74,7 @@ async def list_expenses(session: AsyncSession, query: ExpenseListQuery) -> Page[
     if query.advance_id:
         statement = statement.where(col(Submission.advance_id) == query.advance_id)
     if query.employee_no:
-        statement = statement.where(col(Employee.employee_no) == query.employee_no)
+        statement = statement.where(match_natural_key(col(Employee.employee_no), query.employee_no))
     result = await execute_statement(session, _KEYSET.limit_statement(statement, query))
     return _KEYSET.build_page([_build_expense(row) for row in result.mappings()], query)
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import BigInteger, CheckConstraint, Index
+from sqlalchemy import BigInteger, CheckConstraint, Index, text
 from sqlmodel import Field
 
 from raseed.models.base import Table, create_enum_column
@@ -21,6 +21,7 @@ class Advance(Table, table=True):
     __table_args__ = (
         CheckConstraint("budget_minor > 0", name="budget_positive"),
         CheckConstraint("refund_due_minor BETWEEN 0 AND budget_minor", name="refund_within_budget"),
+        Index("uq_advance_lower_reference", text("lower(reference)"), unique=True),
         # `updated_at` is in no index, so that the update by each submit stays heap-only.
         Index(None, "employee_id", "assigned_at", "id"),
         Index(None, "status", "assigned_at", "id"),
@@ -29,7 +30,7 @@ class Advance(Table, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     employee_id: UUID = Field(foreign_key="employee.id")
-    reference: str = Field(unique=True)
+    reference: str
     project_name: str
     budget_minor: int = Field(sa_type=BigInteger)
     currency: str = Field(max_length=3)

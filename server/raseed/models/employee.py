@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import UniqueConstraint, false, func, true
+from sqlalchemy import Index, UniqueConstraint, false, func, text, true
 from sqlmodel import Field
 
 from raseed.models.base import Table, create_enum_column
@@ -22,6 +22,7 @@ class Locale(StrEnum):
 class Employee(Table, table=True):
     __tablename__ = "employee"
     __table_args__ = (
+        Index("uq_employee_lower_employee_no", text("lower(employee_no)"), unique=True),
         # Checked at the end of a statement, so that one import can swap two identifiers.
         UniqueConstraint("email", deferrable=True),
         UniqueConstraint("phone", deferrable=True),

@@ -30,10 +30,11 @@ async def test_currency_exponent_follows_iso_4217(finance, employee, currency, e
     assert (advance["currency"], advance["currencyExponent"]) == (currency.upper(), exponent)
 
 
-async def test_repeated_reference_is_refused(finance, assign_body):
+@pytest.mark.parametrize("reference", ["ADV-1", "adv-1", " ADV-١"])
+async def test_repeated_reference_is_refused(finance, assign_body, reference):
     read_json(await finance.post("/finance/advances", json=assign_body), 201)
 
-    response = await finance.post("/finance/advances", json=assign_body)
+    response = await finance.post("/finance/advances", json=assign_body | {"reference": reference})
 
     assert get_error(response) == (409, "duplicate_reference")
 
@@ -58,6 +59,14 @@ async def test_each_invalid_field_of_an_assignment_is_named(finance, assign_body
     }
 
 
+async def test_assignment_finds_the_employee_number_in_another_letter_case(finance, employee):
+    employee_no = employee.record["employeeNo"]
+
+    advance = await finance.create_advance(employee, employeeNo=employee_no.lower())
+
+    assert advance["employeeNo"] == employee_no
+
+
 async def test_inactive_employee_gets_no_advance(finance, employee, assign_body):
     read_json(await finance.update_employee(employee.record, isActive=False))
 
@@ -75,6 +84,14 @@ async def test_list_applies_its_filter(finance, advance, other_employee, filter_
     )
 
     assert read_json(response)["items"] == [other_advance]
+
+
+@pytest.mark.parametrize("filter_name", ["employeeNo", "reference"])
+async def test_filter_ignores_letter_case(finance, employee, filter_name):
+    advance = await finance.create_advance(employee)
+    query = {filter_name: advance[filter_name].lower()}
+
+    assert read_json(await finance.get("/finance/advances", params=query))["items"] == [advance]
 
 
 async def test_draft_count_excludes_submitted_and_deleted_expenses(finance, employee, advance):

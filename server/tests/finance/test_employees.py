@@ -33,6 +33,12 @@ async def test_update_keeps_the_employees_id(finance):
     assert updated_record == record | {"fullName": "سارة الحربي"}
 
 
+async def test_number_in_another_letter_case_updates_the_same_employee(finance):
+    record = await finance.create_employee(employeeNo="EMP-7")
+
+    assert read_json(await finance.put("/finance/employees/emp-7", json=BODY)) == record | BODY
+
+
 async def test_omitted_is_active_keeps_its_value(finance):
     record = await finance.create_employee(isActive=False)
 

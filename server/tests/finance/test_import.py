@@ -146,6 +146,12 @@ async def test_each_bad_row_is_named_and_nothing_is_stored(finance):
     assert await list_employees(finance) == []
 
 
+async def test_numbers_that_differ_only_in_letter_case_are_duplicates(finance):
+    response = await upload_list(finance, f"{HEADER}e1,Sara,a@example.com\nE1,Omar,b@example.com")
+
+    assert "Row 3: Employee No 'E1' is also in row 2" in read_import_error(response)["message"]
+
+
 async def test_identifier_of_an_employee_outside_the_file_is_refused(finance):
     await finance.create_employee(employeeNo="7", email="omar@example.com")
 
