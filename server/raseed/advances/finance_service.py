@@ -77,8 +77,7 @@ async def assign_advance(
     session: AsyncSession, resources: Resources, actor: Actor, request: AdvanceAssignRequest
 ) -> tuple[FinanceAdvance, Employee]:
     """Create an advance that awaits acceptance. Return it with the employee to notify."""
-    employee = await _get_active_employee(session, request.employee_no)
-    changed_at = await lock_employee(session, employee.id)
+    employee, changed_at = await _lock_active_employee(session, request.employee_no)
     row = Advance(
         **request.model_dump(by_alias=False, exclude={"employee_no"}),
         employee_id=employee.id,
@@ -178,17 +177,21 @@ async def settle_advance(
     return settled_advance
 
 
-async def _get_active_employee(session: AsyncSession, employee_no: str) -> Employee:
-    employee = await session.scalar(
-        select(Employee).where(
-            match_natural_key(col(Employee.employee_no), employee_no), col(Employee.is_active)
-        )
+async def _lock_active_employee(
+    session: AsyncSession, employee_no: str
+) -> tuple[Employee, datetime]:
+    """Lock the employee. Return their row and this change's `updated_at`."""
+    employee_id = await session.scalar(
+        select(col(Employee.id)).where(match_natural_key(col(Employee.employee_no), employee_no))
     )
-    if employee is None:
-        error = ValidationFailedError({"employeeNo": FieldErrorCode.INVALID})
-        error.body.message = f"No active employee has the employeeNo {employee_no}."
-        raise error
-    return employee
+    if employee_id is not None:
+        changed_at = await lock_employee(session, employee_id)
+        employee = await session.get_one(Employee, employee_id)
+        if employee.is_active:
+            return employee, changed_at
+    error = ValidationFailedError({"employeeNo": FieldErrorCode.INVALID})
+    error.body.message = f"No active employee has the employeeNo {employee_no}."
+    raise error
 
 
 async def _lock_owner(session: AsyncSession, advance_id: UUID) -> tuple[UUID, datetime]:

@@ -38,12 +38,12 @@ async def decide_expense(
     session: AsyncSession, resources: Resources, actor: Actor, decision: Decision
 ) -> tuple[FinanceExpense, Employee | None]:
     """Apply `decision`. Return the expense and the employee to notify, who is None on a replay."""
-    employee = await session.scalar(
-        select(Employee).join(Expense).where(col(Expense.id) == decision.expense_id)
+    employee_id = await session.scalar(
+        select(col(Expense.employee_id)).where(col(Expense.id) == decision.expense_id)
     )
-    if employee is None:
+    if employee_id is None:
         raise NotFoundError("Expense")
-    changed_at = await lock_employee(session, employee.id)
+    changed_at = await lock_employee(session, employee_id)
     expense = await get_expense(session, decision.expense_id)
     if expense.submission_id != decision.submission_id:
         raise ApiError(
@@ -72,7 +72,8 @@ async def decide_expense(
         before=expense.model_dump(include=_AUDITED_FIELDS),
         after=decided_expense.model_dump(include=_AUDITED_FIELDS),
     )
-    await commit_change(session, resources.publisher, employee.id)
+    employee = await session.get_one(Employee, employee_id)
+    await commit_change(session, resources.publisher, employee_id)
     return decided_expense, employee
 
 

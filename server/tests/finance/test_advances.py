@@ -1,6 +1,11 @@
+import asyncio
+
+import psycopg
 import pytest
 
 from tests.support.clients import get_error, read_json
+from tests.support.database import count_blocked_connections
+from tests.support.network import wait_until
 
 
 @pytest.fixture
@@ -73,6 +78,17 @@ async def test_inactive_employee_gets_no_advance(finance, employee, assign_body)
     response = await finance.post("/finance/advances", json=assign_body)
 
     assert read_json(response, 422)["fields"] == {"employeeNo": "invalid"}
+
+
+async def test_assignment_that_waits_for_a_deactivation_is_refused(
+    finance, assign_body, database, database_url
+):
+    with psycopg.connect(database_url) as deactivating_connection:
+        deactivating_connection.execute("UPDATE employee SET is_active = false")
+        request_task = asyncio.create_task(finance.post("/finance/advances", json=assign_body))
+        await wait_until(lambda: count_blocked_connections(database))
+
+    assert read_json(await request_task, 422)["fields"] == {"employeeNo": "invalid"}
 
 
 @pytest.mark.parametrize("filter_name", ["status", "employeeNo", "reference"])

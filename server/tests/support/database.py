@@ -51,6 +51,14 @@ def count_rows(database, table_name):
     return database.execute(f"SELECT count(*) FROM {table_name}").fetchone()[0]
 
 
+def count_blocked_connections(database):
+    query = """
+        SELECT count(*) FROM pg_stat_activity
+        WHERE datname = current_database() AND wait_event_type = 'Lock'
+    """
+    return database.execute(query).fetchone()[0]
+
+
 def count_used_connections(resources):
     return resources.autocommit_engine.pool.checkedout()
 
