@@ -1,9 +1,10 @@
 """The columns of an employee list, and the words that HR systems use for them."""
 
 import re
-import unicodedata
 from collections.abc import Sequence
 from enum import StrEnum
+
+from raseed.text import get_name_key
 
 
 class Column(StrEnum):
@@ -26,14 +27,23 @@ COLUMN_HEADERS = {
         "Full Name|الاسم الكامل|الاسم بالكامل|الاسم الرباعي|Employee Name|اسم الموظف|Name|الاسم"
     ),
     Column.EMAIL: (
-        "Email|البريد الإلكتروني|Work Email|Company Email|Email Address|بريد العمل|البريد|الإيميل"
+        "Work Email|Company Email|بريد العمل|Email|البريد الإلكتروني|Email Address|البريد|الإيميل"
     ),
     Column.PHONE: (
-        "Phone|الجوال|رقم الجوال|Mobile|Mobile No|Mobile Number|Mobile Phone|Phone No|"
-        "Phone Number|الهاتف المحمول|الموبايل|رقم الموبايل|الهاتف|رقم الهاتف|Telephone"
+        "Mobile|Mobile No|Mobile Number|Mobile Phone|Cell Phone|الجوال|رقم الجوال|جوال|"
+        "الهاتف المحمول|الموبايل|رقم الموبايل|Phone/Mobile|Phone|Phone No|Phone Number|"
+        "الهاتف|رقم الهاتف|هاتف|Telephone|Tel"
     ),
-    Column.ACTIVE: "Active|نشط|Is Active|فعال|مفعل|Employee Status|حالة الموظف|Status|الحالة",
+    Column.ACTIVE: (
+        "Active|نشط|Is Active|Active Y/N|فعال|مفعل|Employee Status|Employment Status|"
+        "حالة الموظف|الحالة الوظيفية|Status|الحالة"
+    ),
 }
+MAX_HEADER_LENGTH = 200
+# A sign-in code must not go to the address in "Email (Manager)" or "Phone (emergency contact)".
+IGNORED_HEADER_PATTERN = re.compile(r"manager|supervisor|emergency|مدير|مشرف|طوار", re.IGNORECASE)
+HEADER_NOTE_PATTERN = re.compile(r"\([^()]*\)")
+SINGLE_SCRIPT_PATTERN = re.compile(r"[\u0600-\u06ff]+|[^\u0600-\u06ff]+")
 
 ACTIVE_WORDS = "yes|y|true|1|active|نعم|نشط|نشطة|فعال|مفعل|صواب|على رأس العمل"
 INACTIVE_WORDS = (
@@ -42,13 +52,10 @@ INACTIVE_WORDS = (
 )
 TOTAL_ROW_WORDS = "total|totals|subtotal|grand|count|الإجمالي|إجمالي|المجموع|العدد|عدد"
 
-ARABIC_LETTER_VARIANTS = str.maketrans({"ى": "ي", "ة": "ه", "ـ": None})
-
 
 def fold_text(text: str) -> str:
     """Return `text` without case, spaces, punctuation, diacritics or Arabic spelling variants."""
-    decomposed_text = unicodedata.normalize("NFKD", text).casefold()
-    return re.sub(r"[^\w#]|_", "", decomposed_text).translate(ARABIC_LETTER_VARIANTS)
+    return re.sub(r"[^\w#]|_", "", get_name_key(text))
 
 
 def _fold_words(words: str) -> list[str]:
@@ -66,11 +73,27 @@ TOTAL_ROW_FIRST_WORDS = frozenset(_fold_words(TOTAL_ROW_WORDS))
 
 def match_columns(cells: Sequence[str]) -> dict[Column, list[int]]:
     """Return, for each column named in `cells`, the indexes of its most preferred header."""
-    folded_cells = [fold_text(re.sub(r"\([^()]*\)", "", cell)) for cell in cells]
+    headers = [cell[:MAX_HEADER_LENGTH] for cell in cells]
     column_indexes = {}
-    for column, headers in FOLDED_HEADERS.items():
-        if header := next((header for header in headers if header in folded_cells), None):
+    for column in Column:
+        ranks = [_get_header_rank(header, column) for header in headers]
+        if best_rank := min(filter(None, ranks), default=None):
             column_indexes[column] = [
-                index for index, cell in enumerate(folded_cells) if cell == header
+                index for index, rank in enumerate(ranks) if rank == best_rank
             ]
     return column_indexes
+
+
+def _get_header_rank(header: str, column: Column) -> tuple[bool, int] | None:
+    """Return a sort key, lowest for the best header, or None if `header` does not name `column`.
+
+    A note in parentheses ranks a header last. Either language of a bilingual header can match.
+    """
+    if IGNORED_HEADER_PATTERN.search(header):
+        return None
+    title, note_count = HEADER_NOTE_PATTERN.subn("", header)
+    names = SINGLE_SCRIPT_PATTERN.findall(fold_text(title))
+    for index, known_name in enumerate(FOLDED_HEADERS[column]):
+        if known_name in names:
+            return note_count > 0, index
+    return None

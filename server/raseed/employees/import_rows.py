@@ -35,7 +35,10 @@ COLUMNS_BY_FIELD_NAME = {field_name: column for column, field_name in FIELD_NAME
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d+", re.IGNORECASE)
 FORMULA_ERROR_PATTERN = re.compile(r"#(N/A|REF!|VALUE!|NAME\?|DIV/0!|#+)")
 # Exporters write ="0042" or '0042 to keep leading zeros, and 42.0 for a column of floats.
-EXPORTED_NUMBER_PATTERN = re.compile(r'="([^"]*)"|\'([+\d][\d ]*)|(\d+)\.0')
+EXPORTED_NUMBER_PATTERN = re.compile(r'="([^"]*)"|\'([+\d][\d ]*)|(\d+)\.00?')
+GROUPED_NUMBER_PATTERN = re.compile(r"\d{1,3}(,\d{3})+")
+# The text of a date cell. Excel converts an employee number such as 2024/01 to one.
+DATE_CELL_PATTERN = re.compile(r"\d{4}-\d\d-\d\d 00:00:00")
 
 
 @dataclass(frozen=True)
@@ -113,7 +116,7 @@ def _parse_row(
         **texts,
         Column.EMAIL: normalize_email(texts[Column.EMAIL]),
         Column.PHONE: normalize_phone(texts[Column.PHONE], phone_region),
-        Column.ACTIVE: ACTIVE_VALUES.get(fold_text(normalize_characters(texts[Column.ACTIVE]))),
+        Column.ACTIVE: ACTIVE_VALUES.get(fold_text(texts[Column.ACTIVE])),
     }
     problems = [
         _create_problem(row.number, column, text, *fault)
@@ -136,6 +139,8 @@ def _get_cell_text(row: Row, column_index: int | None) -> str:
     text = " ".join(row.cells[column_index].split())
     if match := EXPORTED_NUMBER_PATTERN.fullmatch(text):
         return "".join(match.groups(default=""))
+    if GROUPED_NUMBER_PATTERN.fullmatch(text):
+        return text.replace(",", "")
     return text
 
 
@@ -143,11 +148,13 @@ def _find_cell_fault(column: Column, text: str, *, is_parsed: bool) -> tuple[str
     """Return the error code and the explanation for a bad cell, or None for a good one."""
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
         return "invalid", "lost digits in Excel. Format the column as Text, or upload the XLSX file"
-    if column in REQUIRED_COLUMNS and not normalize_characters(text):
-        return "required", "is empty"
+    if DATE_CELL_PATTERN.fullmatch(text):
+        return "invalid", "is a date. Format the column as Text and type the value again"
     if column in REQUIRED_COLUMNS and FORMULA_ERROR_PATTERN.fullmatch(text):
         return "invalid", "is a spreadsheet error, not a value"
-    if is_parsed or (column not in REQUIRED_COLUMNS and _is_missing_value(text)):
+    if _is_missing_value(text):
+        return ("required", "has no value") if column in REQUIRED_COLUMNS else None
+    if is_parsed:
         return None
     explanations = {
         Column.EMAIL: "is not one email address",

@@ -11,6 +11,7 @@ from itertools import islice
 from typing import Any
 
 import openpyxl
+from openpyxl.utils.escape import unescape
 
 from raseed.employees.import_columns import REQUIRED_COLUMNS, Column, match_columns
 from raseed.errors import InvalidImportError
@@ -138,7 +139,8 @@ def _format_cell(value: object, number_format: str) -> str:
         value = int(value)
     if isinstance(value, int) and re.fullmatch("0+", number_format):
         return str(value).zfill(len(number_format))
-    return str(value)
+    # XLSX stores a carriage return as _x000D_.
+    return unescape(str(value))
 
 
 def _find_table(cell_rows: Iterable[list[str]]) -> Table:

@@ -1,5 +1,6 @@
 import asyncio
 import zipfile
+from datetime import date
 from io import BytesIO
 
 import openpyxl
@@ -64,10 +65,59 @@ def save_workbook(workbook):
             'Riyadh, Sara@Example.com ,="0042",سارة  الحربي,966501234567.0',
             id="other-spellings",
         ),
+        pytest.param(
+            'Employee No / الرقم الوظيفي,"Name\nالاسم",البريد Email,Mobile - الجوال,Active\n'
+            + SARA_ROW,
+            id="bilingual",
+        ),
     ],
 )
 async def test_saved_csv_variant_gives_the_same_employee(finance, content):
     read_json(await upload_list(finance, content))
+
+    assert await list_employees(finance) == [SARA]
+
+
+@pytest.mark.parametrize(
+    ("other_header", "other_value"),
+    [
+        ("Full Name (Manager)", "Omar Haddad"),
+        ("Work Email (Approver)", "omar@example.com"),
+        ("Email", "personal@example.org"),
+        ("Mobile (emergency contact)", "0559999999"),
+        ("Phone", "0112345678"),
+    ],
+)
+async def test_similar_column_does_not_replace_the_employees_own(
+    finance, other_header, other_value
+):
+    header = f"{other_header},Employee No,Name,Company Email,Mobile No,Active\n"
+
+    read_json(await upload_list(finance, f"{header}{other_value},{SARA_ROW}"))
+
+    assert await list_employees(finance) == [SARA]
+
+
+@pytest.mark.parametrize("header", ["Active / نشط", "Active Y/N", "Employment Status"])
+async def test_other_header_of_the_active_column_is_read(finance, header):
+    read_json(await upload_list(finance, HEADER.replace("Active", header) + OMAR_ROW))
+
+    assert await list_employees(finance) == [OMAR]
+
+
+@pytest.mark.parametrize("cell", ['"1,042"', "1042.0", "1042.00", "'1042"])
+async def test_formatted_employee_number_is_read_as_its_digits(finance, cell):
+    read_json(await upload_list(finance, HEADER + SARA_ROW.replace("0042", cell)))
+
+    assert await list_employees(finance) == [("1042", *SARA[1:])]
+
+
+async def test_escaped_line_break_in_an_xlsx_cell_is_a_space(finance):
+    row = SARA_ROW.replace(" ", "_x000D_\n").split(",")
+
+    read_json(
+        await upload_list(finance, save_workbook(create_workbook(Staff=[SHEET_ROWS[0], row])))
+    )
 
     assert await list_employees(finance) == [SARA]
 
@@ -128,6 +178,7 @@ async def test_each_bad_row_is_named_and_nothing_is_stored(finance):
         "6,Null\x00Character,f@example.com",
         "7,Repeated Email,SARA@example.com",
         "8,Unquoted, Comma,h@example.com,,yes",
+        "N/A,Placeholder Number,i@example.com",
     ]
 
     response = await upload_list(finance, HEADER + SARA_ROW + "\n".join(bad_rows))
@@ -142,6 +193,7 @@ async def test_each_bad_row_is_named_and_nothing_is_stored(finance):
         (8, "fullName", "invalid"),
         (9, "email", "duplicate"),
         (10, "row", "invalid"),
+        (11, "employeeNo", "required"),
     ]
     assert await list_employees(finance) == []
 
@@ -177,6 +229,11 @@ async def test_identifier_of_an_employee_outside_the_file_is_refused(finance):
             save_workbook(create_workbook(Old=SHEET_ROWS, New=SHEET_ROWS)),
             "Old, New",
             id="two-sheets",
+        ),
+        pytest.param(
+            save_workbook(create_workbook(Staff=[SHEET_ROWS[0], [date(2024, 1, 1), *SARA[1:]]])),
+            "is a date",
+            id="number-converted-to-a-date",
         ),
     ],
 )
