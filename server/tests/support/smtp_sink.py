@@ -15,9 +15,12 @@ class SmtpSink:
         self.can_reply = asyncio.Event()
         self.can_reply.set()
 
-    async def start(self):
+    async def start(self, implicit_tls_context=None, **smtp_options):
         self._server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(self, hostname="localhost"), "127.0.0.1", self.port
+            lambda: SMTP(self, hostname="localhost", **smtp_options),
+            "127.0.0.1",
+            self.port,
+            ssl=implicit_tls_context,
         )
         self.port = self._server.sockets[0].getsockname()[1]
 
