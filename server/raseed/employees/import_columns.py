@@ -43,7 +43,7 @@ MAX_HEADER_LENGTH = 200
 # A sign-in code must not go to the address in "Email (Manager)" or "Phone (emergency contact)".
 IGNORED_HEADER_PATTERN = re.compile(r"manager|supervisor|emergency|مدير|مشرف|طوار", re.IGNORECASE)
 HEADER_NOTE_PATTERN = re.compile(r"\([^()]*\)")
-SINGLE_SCRIPT_PATTERN = re.compile(r"[\u0600-\u06ff]+|[^\u0600-\u06ff]+")
+SINGLE_SCRIPT_PATTERN = re.compile(r"[\u0600-\u06ff]+\d*|[^\u0600-\u06ff]+")
 
 ACTIVE_WORDS = "yes|y|true|1|active|نعم|نشط|نشطة|فعال|مفعل|صواب|على رأس العمل"
 INACTIVE_WORDS = (

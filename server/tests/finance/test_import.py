@@ -86,6 +86,7 @@ async def test_saved_csv_variant_gives_the_same_employee(finance, content):
         ("Email", "personal@example.org"),
         ("Mobile (emergency contact)", "0559999999"),
         ("Phone", "0112345678"),
+        ("الاسم الكامل 2", "Omar Haddad"),
     ],
 )
 async def test_similar_column_does_not_replace_the_employees_own(
