@@ -1,10 +1,11 @@
 """The finance office's operations on advances."""
 
 from datetime import datetime
+from typing import Any
 from uuid import UUID
 
 from pydantic import TypeAdapter
-from sqlalchemy import func, select
+from sqlalchemy import Select, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col
 from sqlmodel.ext.asyncio.session import AsyncSession
@@ -38,7 +39,7 @@ _DRAFT_COUNT = (
     .scalar_subquery()
     .label("draft_count")
 )
-_SELECT_ADVANCES = select(
+_SELECT_ADVANCES: Select[*tuple[Any, ...]] = select(
     Advance,
     APPROVED_MINOR,
     PENDING_MINOR,

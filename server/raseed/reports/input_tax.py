@@ -16,6 +16,8 @@ from raseed.models import Advance, Employee, ExpenseStatus, Submission
 from raseed.reports.context import ReportContext
 from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
 
+AnyRow = Row[*tuple[Any, ...]]
+
 # A worksheet ends at row 1,048,576.
 MAX_INVOICE_COUNT = 1_048_000
 FETCH_ROW_COUNT = 500
@@ -83,7 +85,7 @@ def _select_invoices(start_date: date, end_date: date, time_zone: ZoneInfo) -> S
     )
 
 
-async def _load_totals(connection: AsyncConnection, invoices: Subquery) -> Sequence[Row[Any]]:
+async def _load_totals(connection: AsyncConnection, invoices: Subquery) -> Sequence[AnyRow]:
     group_columns = (
         invoices.c.currency,
         invoices.c.currency_exponent,
@@ -116,7 +118,7 @@ def _write_title(
     sheet.write_field(labels["issued_on"], context.get_local_date(context.issued_at))
 
 
-def _write_totals(sheet: ReportSheet, context: ReportContext, totals: Sequence[Row[Any]]) -> None:
+def _write_totals(sheet: ReportSheet, context: ReportContext, totals: Sequence[AnyRow]) -> None:
     sheet.write_heading(context.labels["currency_totals"])
     headers = context.translate_labels(["invoices", "currency", "subtotal", "tax", "total"])
     sheet.write_row(headers, Style.HEADER)
@@ -144,7 +146,7 @@ async def _write_invoices(
             await run_in_threadpool(sheet.write_detail_rows, rows)
 
 
-def _build_invoice_row(context: ReportContext, invoice: Row[Any]) -> list[CellValue]:
+def _build_invoice_row(context: ReportContext, invoice: AnyRow) -> list[CellValue]:
     return [
         invoice.invoice_date,
         context.get_local_date(invoice.decided_at),
@@ -159,7 +161,7 @@ def _build_invoice_row(context: ReportContext, invoice: Row[Any]) -> list[CellVa
     ]
 
 
-def _get_amounts(row: Row[Any]) -> list[Money]:
+def _get_amounts(row: AnyRow) -> list[Money]:
     return [
         Money(int(amount_minor), row.currency_exponent)
         for amount_minor in (row.subtotal_minor, row.tax_minor, row.total_minor)
