@@ -6,11 +6,10 @@ export interface PickedFile {
   sizeBytes: number;
 }
 
-export interface StoredFile {
+interface StoredFile {
   /** Relative, because iOS moves the app's container on every update. */
   path: string;
   mimeType: "image/jpeg" | "application/pdf";
-  sizeBytes: number;
 }
 
 export type FileErrorCode = "storage_full" | "unreadable";
@@ -31,7 +30,7 @@ export interface Files {
    * Stores `file` as `<baseName>.jpg` or `<baseName>.pdf`. A photo of any
    * format becomes an upright, downscaled JPEG. Rejects with a `FileError`.
    */
-  importFile(file: PickedFile, baseName: string): Promise<StoredFile>;
+  importFile(file: PickedFile, baseName: string): Promise<void>;
   /** Writes atomically and creates parent directories. Rejects with a `FileError`. */
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Returns a URI for display. It is valid for this launch only: never store it. */
@@ -49,7 +48,7 @@ export interface Files {
 export function getImportTarget(
   file: PickedFile,
   baseName: string,
-): Omit<StoredFile, "sizeBytes"> {
+): StoredFile {
   return file.kind === "pdf"
     ? { path: `${baseName}.pdf`, mimeType: "application/pdf" }
     : { path: `${baseName}.jpg`, mimeType: "image/jpeg" };

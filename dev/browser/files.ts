@@ -66,7 +66,6 @@ export async function createBrowserFiles(): Promise<Files> {
       const target = getImportTarget(file, baseName);
       const blob = await readPickedFile(file);
       await writeBlob(target.path, blob);
-      return { ...target, sizeBytes: blob.size };
     },
     writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
     getUri: (path) => entries.get(path)?.uri ?? "data:,",

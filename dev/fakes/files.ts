@@ -43,7 +43,6 @@ export function createFakeFiles(): FakeFiles {
       const target = getImportTarget(file, baseName);
       await files.writeBytes(target.path, Buffer.from(file.name));
       pickedNames.set(target.path, file.name);
-      return { ...target, sizeBytes: file.sizeBytes };
     },
     async writeBytes(path, bytes) {
       if (files.isStorageFull) {

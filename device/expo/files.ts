@@ -40,6 +40,8 @@ async function storeFile(
       intermediates: true,
       idempotent: true,
     });
+    // A killed app can leave this file, and `copy` and `move` refuse an existing destination.
+    deleteEntry(partialFile.uri);
     await writeContent(partialFile);
     await partialFile.move(new File(getUri(path)), { overwrite: true });
   });
@@ -58,7 +60,6 @@ export const files: Files = {
     if (file.uri.startsWith(Paths.cache.uri)) {
       deleteEntry(file.uri);
     }
-    return { ...target, sizeBytes: new File(getUri(target.path)).size };
   },
   writeBytes: (path, bytes) =>
     storeFile(path, async (partialFile) => partialFile.write(bytes)),

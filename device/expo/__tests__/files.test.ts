@@ -48,17 +48,27 @@ beforeEach(async () => {
 
 describe("importFile", () => {
   test("stores a PDF unchanged", async () => {
-    const { path } = await files.importFile(pickPdf(), "document-1");
+    await files.importFile(pickPdf(), "document-1");
 
-    expect(new File(files.getUri(path)).textSync()).toBe("%PDF-1.7");
+    expect(new File(files.getUri("document-1.pdf")).textSync()).toBe(
+      "%PDF-1.7",
+    );
   });
 
-  test("stores a HEIC photo as a JPEG with a relative path", async () => {
-    expect(await files.importFile(pickPhoto(), "document-1")).toEqual({
-      path: "document-1.jpg",
-      mimeType: "image/jpeg",
-      sizeBytes: 4,
-    });
+  test("stores a HEIC photo as a JPEG", async () => {
+    await files.importFile(pickPhoto(), "document-1");
+
+    expect(new File(files.getUri("document-1.jpg")).textSync()).toBe("jpeg");
+  });
+
+  test("replaces the partial file of an interrupted import", async () => {
+    writeFile(Paths.document, "receipts/document-1.pdf.partial", "%P");
+
+    await files.importFile(pickPdf(), "document-1");
+
+    expect(new File(files.getUri("document-1.pdf")).textSync()).toBe(
+      "%PDF-1.7",
+    );
   });
 
   test("deletes the picker's temporary copy", async () => {
