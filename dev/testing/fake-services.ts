@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { AxiosError } from "axios";
+
 import { createFakeApi } from "@/dev/fake-api/fake-api";
 import { createFakeAppState, type FakeAppState } from "@/dev/fakes/app-state";
 import {
@@ -55,6 +57,13 @@ export async function createFakeServices(
 ): Promise<FakeServices> {
   const clock = overrides.clock ?? createFakeClock();
   const api = overrides.api ?? createFakeApi({ clock });
+  const network = overrides.network ?? createFakeNetwork();
+  // A client of its own, because several installations can share `api`.
+  const httpClient = api.httpClient.create();
+  httpClient.interceptors.request.use(async (config) => {
+    if (await network.isOnline()) return config;
+    throw new AxiosError("Network Error", AxiosError.ERR_NETWORK, config);
+  });
 
   return {
     api,
@@ -68,9 +77,9 @@ export async function createFakeServices(
     files: createFakeFiles(),
     getDeviceLanguages: () => ["en"],
     haptics: createFakeHaptics(),
-    httpClient: api.httpClient,
+    httpClient,
     layoutDirection: createFakeLayoutDirection(),
-    network: createFakeNetwork(),
+    network,
     pickers: createFakePickers(),
     secureStore: createFakeSecureStore(),
     sqlConnection: await createFakeSqlConnection(),
