@@ -53,7 +53,9 @@ def parse_fields(
         raise NoInvoiceError("the text lacks the title, totals and date of an invoice")
 
     fields = InvoiceFields(
-        vendor_name=merge_value(stated.vendor_name, find_vendor_name(layout, company_name)),
+        vendor_name=merge_value(
+            stated.vendor_name, find_vendor_name(layout, company_tax_no, company_name)
+        ),
         vendor_tax_no=merge_value(stated.vendor_tax_no, find_vendor_tax_no(layout, company_tax_no)),
         invoice_no=merge_value(stated.invoice_no, find_invoice_no(layout)),
         invoice_date=merge_date(stated, printed_date, is_text_exact),

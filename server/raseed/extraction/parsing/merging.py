@@ -15,6 +15,8 @@ from raseed.extraction.parsing.scoring import FieldValue, Value
 STATED_CONFIDENCE = 0.97
 CONFIRMED_CONFIDENCE = 0.99
 MISMATCH_CONFIDENCE = 0.5
+MAX_MISREAD_DATE_DIGIT_COUNT = 1
+CERTAIN_DATE_EVIDENCE = frozenset({"issue_label", "reliable_text", "gregorian"})
 MISMATCH_EVIDENCE = "contradicts_qr_code"
 
 
@@ -52,8 +54,9 @@ def merge_date(
         return merge_value(stated, printed)
     if printed.value in einvoice.possible_dates:
         return _confirm_value(printed.value)
-    is_misread = not is_text_exact and Hamming.distance(str(stated), str(printed.value)) == 1
-    if {"label", "reliable_text", "gregorian"} <= set(printed.evidence) and not is_misread:
+    distance = Hamming.distance(str(stated), str(printed.value))
+    may_be_misread = not is_text_exact and distance <= MAX_MISREAD_DATE_DIGIT_COUNT
+    if CERTAIN_DATE_EVIDENCE.issubset(printed.evidence) and not may_be_misread:
         return _mark_mismatch(printed)
     return merge_value(stated, printed)
 

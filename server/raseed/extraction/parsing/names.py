@@ -26,7 +26,9 @@ FIELD_LABELS = PhraseSet(
 PREFIX_PATTERN = re.compile(
     rf"^\W*(?:{'|'.join(load_vocabulary('vendors')['name_prefix'])})\b\W*", re.IGNORECASE
 )
-REGISTRATION_NUMBER = r"\([^()]*[0-9]{4}|\b[A-Z]{0,3}[0-9]{5}|\S*[0-9]{4}-?[A-Z]\b"
+REGISTRATION_NUMBER = (
+    r"\([^()]{0,9}[0-9]{4}|\((?i:co|reg)[^()]*[0-9]{4}|\b[A-Z]{0,3}[0-9]{5}|\S*[0-9]{4}-?[A-Z]\b"
+)
 BRANCH_NUMBER = r"# ?[0-9]+"
 ADDRESS_SEPARATOR = r" [•·|] |, [0-9]| - [0-9]"
 NON_NAME_PATTERN = re.compile(
@@ -37,7 +39,6 @@ CONTINUATION_PATTERN = re.compile(r"&|لل|[^(]*\)")
 CLOSED_PARENTHESES_PATTERN = re.compile(r"\([^)]*\)")
 PARENTHESES_PATTERN = re.compile(r"\([^)]*")
 DECORATION_CHARACTERS = " *=~_-—<>|:;,!@\"'•·"
-LABEL_ENDINGS = (":", "#")
 MIN_LETTER_COUNT = 3
 MAX_WORD_COUNT = 10
 SEARCHED_ROW_COUNT = 30
@@ -64,11 +65,7 @@ def find_names(layout: Layout) -> list[Name]:
     name_by_last_cell: dict[Cell, Name] = {}
     for cell in chain.from_iterable(rows):
         text = _extract_name_text(cell.text)
-        if (
-            cell.text.endswith(LABEL_ENDINGS)
-            or not _is_possible_name(text)
-            or find_dates(cell.text)
-        ):
+        if cell.text.endswith(":") or not _is_possible_name(text) or find_dates(cell.text):
             continue
         name = Name(text, (cell,))
         above = layout.find_cell_above(cell)
@@ -100,7 +97,7 @@ def _extract_name_text(text: str) -> str:
 
 
 def _is_possible_name(text: str) -> bool:
-    if count_letters(text) < MIN_LETTER_COUNT + count_digits(text) or ":" in text:
+    if count_letters(text) < MIN_LETTER_COUNT + count_digits(text) or ":" in text or "#" in text:
         return False
     key = build_key(text)
     if len(text.split()) > MAX_WORD_COUNT or parse_party_label(key):

@@ -16,6 +16,7 @@ LABELS_BY_PARTY = {
     Party.SELLER: load_phrases("document", "seller"),
 }
 PARTY_QUALIFIERS = load_phrases("document", "party_qualifier")
+BUYER_NAME_LABELS = load_phrases("document", "buyer_name")
 MAX_BLOCK_LINE_COUNT = 6
 
 
@@ -47,3 +48,13 @@ def find_block_party(layout: Layout, cell: Cell) -> Party | None:
             return party
         cell = above
     return None
+
+
+def is_buyer_text(layout: Layout, cell: Cell, company_tax_no: str | None) -> bool:
+    """Whether `cell` follows a buyer label, or is beside or above `company_tax_no`."""
+    party = find_block_party(layout, cell)
+    if party:
+        return party is Party.BUYER
+    neighbors = filter(None, [*layout.rows[cell.row_index], layout.find_cell_below(cell)])
+    is_near_company = any(company_tax_no in other.text for other in neighbors if company_tax_no)
+    return is_near_company or BUYER_NAME_LABELS.is_prefix_of(cell.key)

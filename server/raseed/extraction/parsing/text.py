@@ -3,8 +3,11 @@
 import re
 import unicodedata
 
-ARABIC_NUMBER_TRANSLATION = str.maketrans("٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--")
-LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "ـ'’")
+TATWEEL = "ـ"  # Only stretches a word.
+CHARACTER_TRANSLATION = str.maketrans(
+    "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--", TATWEEL
+)
+LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "'’")
 WORD_PATTERN = re.compile(r"[ء-ي]+|[^\W\d_ء-ي]+|#")
 MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z]{3})1(?![0-9.,%])")
 LOWERCASE_WORD_PATTERN = re.compile(r"\b[a-z]{2,}\b")
@@ -17,7 +20,7 @@ def normalize_text(text: str) -> str:
     text = " ".join(unicodedata.normalize("NFKC", text).split())
     if not text.isprintable():
         text = " ".join("".join(filter(str.isprintable, text)).split())
-    return text.translate(ARABIC_NUMBER_TRANSLATION)
+    return text.translate(CHARACTER_TRANSLATION)
 
 
 def fold_text(text: str) -> str:

@@ -46,12 +46,16 @@ def find_total(arithmetic: Arithmetic, stated_total: Decimal | None) -> FieldVal
         value: candidates.collect_evidence(value) | collect_evidence(einvoice=value == stated_total)
         for value in sorted(candidates.values, reverse=True)
     }
-    if any(
-        item & ARITHMETIC_EVIDENCE and "small" not in item for item in evidence_by_value.values()
-    ):
-        for evidence in evidence_by_value.values():
-            evidence |= collect_evidence(unverified=evidence.isdisjoint(VERIFYING_EVIDENCE))
+    _mark_unverified(list(evidence_by_value.values()))
     return select_candidate(evidence_by_value, WEIGHTS)
+
+
+def _mark_unverified(evidence_sets: list[set[str]]) -> None:
+    """Where arithmetic confirms one candidate, a candidate with only a label is suspect."""
+    if any(item & ARITHMETIC_EVIDENCE and "small" not in item for item in evidence_sets):
+        for evidence in evidence_sets:
+            if evidence.isdisjoint(VERIFYING_EVIDENCE):
+                evidence.add("unverified")
 
 
 class _TotalCandidates:
@@ -97,10 +101,16 @@ class _TotalCandidates:
                 self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
             ),
             not_printed=not occurrences,
-            integer_among_decimals=is_integer and self.max_charge > (value if has_label else 0),
+            integer_among_decimals=is_integer and self._is_unlikely_integer(value, has_label),
             unreliable_text=bool(occurrences)
             and not any(item.cell.is_reliable for item in occurrences),
         )
+
+    def _is_unlikely_integer(self, value: Decimal, has_label: bool) -> bool:
+        """Among prices, an integer is a count, a card number or a price that lost its point."""
+        if value / 100 in self.values:
+            return True
+        return value < self.max_charge if has_label else self.max_charge > 0
 
     def _is_only_due(self, value: Decimal) -> bool:
         """An amount due that differs from the total includes a deposit or an earlier balance."""

@@ -4,8 +4,9 @@ from rapidfuzz import fuzz
 
 from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.letterhead import (
+    ADDRESS_WORDS,
     count_header_rows,
-    count_rows_through_address,
+    count_name_rows,
     count_top_rows,
     find_domain_names,
     is_address,
@@ -19,7 +20,7 @@ from raseed.extraction.parsing.names import (
     has_legal_form,
     is_generic_name,
 )
-from raseed.extraction.parsing.parties import Party, find_block_party, find_labelled_party
+from raseed.extraction.parsing.parties import Party, find_labelled_party, is_buyer_text
 from raseed.extraction.parsing.scoring import (
     FieldValue,
     collect_evidence,
@@ -47,6 +48,7 @@ WEIGHTS = {
     "repeated": 0.8,
     "buyer": -7.0,
     "address": -4.0,
+    "after_contact_details": -1.0,
     "below_address": -1.5,
     "before_number": -1.2,
     "generic": -5.0,
@@ -54,6 +56,7 @@ WEIGHTS = {
     "unreliable_text": -2.0,
 }
 BUSINESS_TYPES = load_phrases("vendors", "business_type")
+SALESPERSON_LABELS = load_phrases("document", "salesperson")
 FOOTER_ROW_COUNT = 6
 MIN_NUMBER_DIGIT_COUNT = 5
 MIN_RIVAL_SCORE = 2.4
@@ -62,11 +65,15 @@ MIN_SAME_NAME_SIMILARITY = 87
 MIN_COMPARABLE_LENGTH = 3
 
 
-def find_vendor_name(layout: Layout, company_name: str | None) -> FieldValue[str] | None:
+def find_vendor_name(
+    layout: Layout, company_tax_no: str | None, company_name: str | None
+) -> FieldValue[str] | None:
     names = [name for name in find_names(layout) if not is_company_name(name.text, company_name)]
     if not names:
         return None
-    evidence_by_name = {name: _collect_text_evidence(layout, name) for name in names}
+    evidence_by_name = {
+        name: _collect_text_evidence(layout, name, company_tax_no) for name in names
+    }
     _add_header_evidence(layout, evidence_by_name)
     _add_repetition_evidence(layout, evidence_by_name)
 
@@ -86,20 +93,20 @@ def is_company_name(text: str, company_name: str | None) -> bool:
     return bool(company_key) and fuzz.ratio(key, company_key) >= MIN_SAME_NAME_SIMILARITY
 
 
-def _collect_text_evidence(layout: Layout, name: Name) -> set[str]:
+def _collect_text_evidence(layout: Layout, name: Name, company_tax_no: str | None) -> set[str]:
     cell = name.cells[0]
     words = name.text.split()
     is_at_top = name.row_index < count_top_rows(layout)
     is_in_footer = name.row_index >= max(len(layout.rows) - FOOTER_ROW_COUNT, FOOTER_ROW_COUNT)
     return collect_evidence(
-        seller_label=find_labelled_party(layout, cell) is Party.SELLER,
+        seller_label=_has_seller_label(layout, name),
         legal_form=has_legal_form(name.text),
         legal_form_in_footer=is_in_footer and has_legal_form(name.text),
         arabic_legal_name=is_at_top and has_legal_form(name.text) and has_arabic_letters(name.text),
         business_type=BUSINESS_TYPES.occurs_in(name.key),
         introduced=PREFIX_PATTERN.match(cell.text) is not None,
-        buyer=find_block_party(layout, cell) is Party.BUYER,
-        address=is_address(name.text),
+        buyer=is_buyer_text(layout, cell, company_tax_no),
+        address=is_address(name.text) or (ADDRESS_WORDS.is_prefix_of(name.key) and cell.has_value),
         before_number=_is_before_number(layout, name),
         generic=is_generic_name(name),
         lowercase=sum(word.islower() for word in words) > len(words) / 2,
@@ -127,11 +134,12 @@ def _collect_position_evidence(layout: Layout, name: Name) -> set[str]:
     below = layout.find_cell_below(name.cells[-1])
     text_above = above.text if above and not has_legal_form(above.text) else ""
     text_below = below.text if below and not has_legal_form(below.text) else ""
+    is_after_details = name.row_index >= count_name_rows(layout)
     return collect_evidence(
         in_header=True,
         at_top=name.row_index < count_top_rows(layout),
-        legal_form_in_header=has_legal_form(name.text)
-        and name.row_index < count_rows_through_address(layout),
+        legal_form_in_header=has_legal_form(name.text) and not is_after_details,
+        after_contact_details=is_after_details,
         above_address=is_address(text_below),
         above_number=count_digits(text_below) >= MIN_NUMBER_DIGIT_COUNT,
         below_address=is_address(text_above) and not GENERIC_WORDS.occurs_in(name.key),
@@ -152,6 +160,13 @@ def _add_repetition_evidence(layout: Layout, evidence_by_name: dict[Name, set[st
                 ),
                 repeated=document_words.count(f" {name.key} ") > 1,
             )
+
+
+def _has_seller_label(layout: Layout, name: Name) -> bool:
+    may_be_employee = SALESPERSON_LABELS.occurs_in(layout.row_keys[name.row_index])
+    if may_be_employee and not GENERIC_WORDS.occurs_in(name.key):
+        return False
+    return find_labelled_party(layout, name.cells[0]) is Party.SELLER
 
 
 def _is_before_number(layout: Layout, name: Name) -> bool:

@@ -21,6 +21,9 @@ CASES = {
         ["Marigold Grill", "418 Alder Street", "", "Orchid Ltd"],
         "Marigold Grill",
     ),
+    "salesperson": (["تموينات الغدير", "البائع: سالم"], "تموينات الغدير"),
+    "buyer label without a colon": (["اسم العميل شركة البناء الحديث"], None),
+    "only a branch": (["فرع الدرعية", "هاتف 0112345678"], None),
     "only a buyer": (["Invoice", "Bill To", "Orchid Works Ltd"], None),
     "only labels": (["Invoice", "Item | Unit Price | Amount"], None),
 }
