@@ -42,6 +42,13 @@ module.exports = defineConfig([
     },
   },
   {
+    // Playwright reads a fixture's dependencies from its destructured parameter.
+    files: ["e2e/**"],
+    rules: {
+      "no-empty-pattern": ["error", { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
     ignores: [...TEST_FILES, "dev/**"],
     rules: {
       "import/no-restricted-paths": [

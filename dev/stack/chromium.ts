@@ -12,8 +12,8 @@ const EXECUTABLE_NAMES = [
 ];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH } = process.env;
-  for (const name of CHROMIUM_PATH ? [CHROMIUM_PATH] : EXECUTABLE_NAMES) {
+  const customPath = process.env.CHROMIUM_PATH;
+  for (const name of customPath ? [customPath] : EXECUTABLE_NAMES) {
     const executablePath = which.sync(name, { nothrow: true });
     if (executablePath) return executablePath;
   }
