@@ -23,7 +23,7 @@ WEIGHTS = {
     "other_title": -6.0,
     "other_wording": -4.0,
 }
-MIN_INVOICE_SCORE = 3.0
+MIN_INVOICE_SCORE = 2.5
 INVOICE_TITLES = load_phrases("document", "invoice_title")
 CREDIT_NOTE_TITLES = load_phrases("document", "credit_note_title")
 OTHER_TITLES = load_phrases("document", "other_title")

@@ -2,6 +2,7 @@
 
 from collections import defaultdict
 from collections.abc import Collection
+from dataclasses import dataclass
 from datetime import UTC, date, datetime, timedelta
 
 from raseed.extraction.parsing.dates import DateMatch, find_dates
@@ -12,60 +13,77 @@ from raseed.extraction.parsing.vocabulary.phrases import find_list_name
 
 WEIGHTS = {
     "einvoice": 3.0,
-    "printed": 1.0,
-    "reliable_text": 1.2,
-    "label": 1.5,
+    "printed": 1.7,
+    "label": 2.0,
     "issue_label": 1.5,
     "beside_time": 1.5,
-    "first": 1.0,
+    "first": 1.2,
     "repeated": 1.0,
     "gregorian": 0.5,
     "conflicting_hijri": -2.0,
-    "in_future": -5.0,
     "part_of_code": -3.0,
+    "unreliable_text": -4.7,
+    "in_future": -6.0,
 }
-MAX_POSTDATING = timedelta(days=31)
 LABEL_LISTS = ("invoice_date", "other_date", "date")
+MAX_POSTDATING = timedelta(days=31)
+
+
+@dataclass(frozen=True)
+class _Occurrence:
+    cell: Cell
+    match: DateMatch
+    label: str | None
 
 
 def find_invoice_date(
     layout: Layout, stated_dates: Collection[date], is_from_united_states: bool
 ) -> FieldValue[date] | None:
-    """`stated_dates`, from a QR code or XML, count as evidence for the same printed date."""
-    matches = [(cell, match) for cell in layout.cells for match in find_dates(cell.text)]
-    is_month_first = _is_month_first(
-        [match for _, match in matches], stated_dates, is_from_united_states
-    )
-    has_gregorian_date = any(not match.is_hijri for _, match in matches)
-    evidence_by_date: dict[date, set[str]] = defaultdict(set)
-    for cell, match in sorted(matches, key=lambda item: item[1].is_hijri):
-        labels = layout.find_labels(cell, match.text_before)
-        label = find_list_name(labels, "identifiers", LABEL_LISTS)
-        if label == "other_date" or match.is_in_range:
-            continue
-        value = match.month_first if is_month_first else match.day_first
-        evidence = collect_evidence(
+    """`stated_dates`, from a QR code, count as evidence for the same printed date."""
+    occurrences = [
+        _Occurrence(cell, match, _find_label(layout, cell, match))
+        for cell in layout.cells
+        for match in find_dates(cell.text)
+    ]
+    matches = [item.match for item in occurrences]
+    is_month_first = _is_month_first(matches, stated_dates, is_from_united_states)
+    occurrences_by_date: dict[date, list[_Occurrence]] = defaultdict(list)
+    for item in occurrences:
+        if item.label != "other_date" and not item.match.is_in_range:
+            value = item.match.month_first if is_month_first else item.match.day_first
+            occurrences_by_date[value].append(item)
+
+    has_gregorian_date = not all(match.is_hijri for match in matches)
+    evidence_by_date: dict[date, set[str]] = {}
+    for value, items in occurrences_by_date.items():
+        evidence = _collect_evidence(layout, items)
+        evidence_by_date[value] = evidence | collect_evidence(
             einvoice=value in stated_dates,
-            printed=True,
-            reliable_text=cell.is_reliable,
-            label=label is not None,
-            issue_label=label == "invoice_date",
-            beside_time=_is_beside_time(layout, cell),
             first=not evidence_by_date,
-            repeated=value in evidence_by_date,
-            gregorian=not match.is_hijri,
-            conflicting_hijri=match.is_hijri
-            and has_gregorian_date
-            and value not in evidence_by_date,
+            conflicting_hijri=has_gregorian_date and "gregorian" not in evidence,
             in_future=value > datetime.now(UTC).date() + MAX_POSTDATING,
-            part_of_code=label is None and match.text_before[-1:].isalpha(),
         )
-        evidence_by_date[value] |= evidence
     return select_candidate(evidence_by_date, WEIGHTS)
 
 
-def _is_beside_time(layout: Layout, cell: Cell) -> bool:
-    return any(TIME_PATTERN.search(other.text) for other in layout.rows[cell.row_index])
+def _find_label(layout: Layout, cell: Cell, match: DateMatch) -> str | None:
+    return find_list_name(layout.find_labels(cell, match.text_before), "identifiers", LABEL_LISTS)
+
+
+def _collect_evidence(layout: Layout, occurrences: list[_Occurrence]) -> set[str]:
+    row_cells = (cell for item in occurrences for cell in layout.rows[item.cell.row_index])
+    has_label = any(item.label for item in occurrences)
+    follows_letter = all(item.match.text_before[-1:].isalpha() for item in occurrences)
+    return collect_evidence(
+        printed=True,
+        label=has_label,
+        issue_label=any(item.label == "invoice_date" for item in occurrences),
+        beside_time=any(TIME_PATTERN.search(cell.text) for cell in row_cells),
+        repeated=len(occurrences) > 1,
+        gregorian=not all(item.match.is_hijri for item in occurrences),
+        part_of_code=follows_letter and not has_label,
+        unreliable_text=len(occurrences) == 1 and not occurrences[0].cell.is_reliable,
+    )
 
 
 def _is_month_first(
@@ -75,6 +93,6 @@ def _is_month_first(
     ambiguous_matches = [match for match in matches if match.day_first != match.month_first]
     if not ambiguous_matches or any(match.proves_day_first for match in matches):
         return False
-    if stated_dates:
+    if stated_dates and not any(match.day_first in stated_dates for match in ambiguous_matches):
         return any(match.month_first in stated_dates for match in ambiguous_matches)
     return any(match.proves_month_first for match in matches) or is_from_united_states

@@ -16,7 +16,7 @@ STATED_CONFIDENCE = 0.97
 CONFIRMED_CONFIDENCE = 0.99
 MISMATCH_CONFIDENCE = 0.5
 MAX_MISREAD_DATE_DIGIT_COUNT = 1
-CERTAIN_DATE_EVIDENCE = frozenset({"issue_label", "reliable_text", "gregorian"})
+CERTAIN_DATE_EVIDENCE = frozenset({"issue_label", "gregorian"})
 MISMATCH_EVIDENCE = "contradicts_qr_code"
 
 

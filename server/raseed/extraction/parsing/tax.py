@@ -27,7 +27,7 @@ WEIGHTS = {
 def find_tax(
     arithmetic: Arithmetic, total: Decimal, stated_tax: Decimal | None
 ) -> FieldValue[Decimal] | None:
-    """`stated_tax`, from a QR code or XML, counts as evidence for the same printed value."""
+    """`stated_tax`, from a QR code, counts as evidence for the same printed value."""
     values = arithmetic.labelled_taxes | arithmetic.tax_sums
     other_values = arithmetic.amounts.values | {total - base for base in arithmetic.bases}
     values |= {tax for tax in other_values if arithmetic.is_tax_at_known_rate(total, tax)}

@@ -27,8 +27,9 @@ WEIGHTS = {
     "unverified": -1.5,
     "balance": -2.0,
     "small": -1.8,
+    "before_tax": -3.0,
     "superseded": -4.5,
-    "not_printed": -1.2,
+    "not_printed": -0.9,
     "integer_among_decimals": -2.5,
     "unreliable_text": -2.0,
 }
@@ -40,7 +41,7 @@ MAX_UNLABELLED_CANDIDATE_COUNT = 30
 
 
 def find_total(arithmetic: Arithmetic, stated_total: Decimal | None) -> FieldValue[Decimal] | None:
-    """`stated_total`, from a QR code or XML, counts as evidence for the same printed value."""
+    """`stated_total`, from a QR code, counts as evidence for the same printed value."""
     candidates = _TotalCandidates(arithmetic)
     evidence_by_value = {
         value: candidates.collect_evidence(value) | collect_evidence(einvoice=value == stated_total)
@@ -100,6 +101,7 @@ class _TotalCandidates:
             superseded=any(
                 self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
             ),
+            before_tax=any(self._is_taxed_on_top(value, tax) for tax in self.taxes),
             not_printed=not occurrences,
             integer_among_decimals=is_integer and self._is_unlikely_integer(value, has_label),
             unreliable_text=bool(occurrences)
@@ -111,6 +113,10 @@ class _TotalCandidates:
         if value / 100 in self.values:
             return True
         return value < self.max_charge if has_label else self.max_charge > 0
+
+    def _is_taxed_on_top(self, value: Decimal, tax: Decimal) -> bool:
+        is_included = self.arithmetic.is_tax_at_known_rate(value, tax)
+        return not is_included and self.arithmetic.is_tax_at_known_rate(value + tax, tax)
 
     def _is_only_due(self, value: Decimal) -> bool:
         """An amount due that differs from the total includes a deposit or an earlier balance."""

@@ -172,3 +172,9 @@ def test_tax_that_contradicts_subtotal_and_total_is_not_prefilled():
     rows = ["Subtotal | 60.00", "Tax | 3.80", "Total | 64.80", "Visa | 64.80"]
 
     assert read_prefilled_value(HEADER_ROWS + rows, "tax") is None
+
+
+def test_amount_before_tax_is_not_prefilled_when_the_total_is_unreadable():
+    rows = ["200.00 | الإجمالي", "30.00 | الضريبة"]
+
+    assert read_prefilled_value(HEADER_ROWS + rows, "total") is None
