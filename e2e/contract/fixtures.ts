@@ -17,7 +17,7 @@ globalThis.WebSocket ??= WebSocket;
 
 const PRINTED_FIELDS = getPrintedFields(SAMPLE_RECEIPTS.transport);
 /** A receipt of 747.50, as the employee submits it unchanged. */
-export const VALID_FIELDS = { ...PRINTED_FIELDS, category: "transport" };
+const VALID_FIELDS = { ...PRINTED_FIELDS, category: "transport" };
 
 function connectRealServer({ apiUrl, finance, messageSink }) {
   return {

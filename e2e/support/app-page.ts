@@ -4,7 +4,7 @@ import type { MessageSink } from "@/dev/stack/message-sink";
 import { createI18n, type Language } from "@/locales/i18n";
 
 /** Matches `text` with any invisible bidirectional marks between its words. */
-export function buildTextPattern(text: string) {
+function buildTextPattern(text: string) {
   const escapedText = text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&");
   return new RegExp(escapedText.replace(/ /g, "[\\s\\p{Cf}]+"), "u");
 }
