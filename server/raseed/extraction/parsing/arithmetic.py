@@ -1,7 +1,7 @@
 """The equations that hold between the amounts of an invoice."""
 
 from decimal import Decimal
-from itertools import product
+from itertools import product, takewhile
 
 from raseed.extraction.parsing.amounts import PrintedAmounts
 from raseed.extraction.parsing.roles import (
@@ -18,6 +18,7 @@ SAUDI_TAX_RATE = Decimal(15)
 # Tax rounded per item drifts from the tax on the sum.
 TAX_TOLERANCE = Decimal("0.015")
 MAX_ROUNDING = 1
+MAX_CHARGE_COUNT = 4
 # Totals come last. The limit bounds the combinations on a document with thousands of amounts.
 MAX_VALUES_PER_ROLE = 8
 
@@ -69,7 +70,7 @@ class Arithmetic:
         return {ZERO, *values, *(-value for value in values)}
 
     def _find_adjustments(self) -> set[Decimal]:
-        surcharges = self.get_last_values(Role.SURCHARGE)
+        surcharges = self.get_last_values(Role.SURCHARGE) | self._find_unlabelled_charges()
         discounts = self.get_last_values(Role.DISCOUNT)
         combinations = product(
             {ZERO, *surcharges, sum(surcharges, ZERO)},
@@ -80,6 +81,14 @@ class Arithmetic:
         return self.get_last_values(Role.TOTAL) | {
             surcharge - discount + rounding for surcharge, discount, rounding in combinations
         }
+
+    def _find_unlabelled_charges(self) -> set[Decimal]:
+        """Return the amounts with an unknown label between the last subtotal and its total."""
+        items = [item for item in self.amounts.items if item.has_decimals]
+        starts = [index + 1 for index, item in enumerate(items) if item.role is Role.SUBTOTAL]
+        following_items = items[starts[-1] :][:MAX_CHARGE_COUNT] if starts else []
+        charges = takewhile(lambda item: item.role not in TOTAL_ROLES, following_items)
+        return {item.value for item in charges if item.role is Role.UNLABELLED}
 
     def _find_net_payments(self) -> set[Decimal]:
         """Return cash - change. One label suffices when the three amounts are consecutive."""

@@ -65,11 +65,12 @@ def is_invoice(
 def is_credit_note(
     layout: Layout, amounts: PrintedAmounts, total: FieldValue[Decimal] | None
 ) -> bool:
-    totals = [
-        item for item in amounts.filter_by_role(*TOTAL_ROLES) if total and item.value == total.value
-    ]
-    is_negative = bool(totals) and all(item.is_negative for item in totals)
-    return is_negative or _has_title(layout, CREDIT_NOTE_TITLES)
+    """A refund has a negative total and negative parts; a lone negative amount is a payment."""
+    negative_values = {item.value for item in amounts.items if item.is_negative and item.is_price}
+    positive_values = {item.value for item in amounts.items if not item.is_negative}
+    has_negative_total = total is not None and total.value in negative_values - positive_values
+    is_refund = has_negative_total and len(negative_values) > 1
+    return is_refund or _has_title(layout, CREDIT_NOTE_TITLES)
 
 
 def is_invoice_title(key: str) -> bool:

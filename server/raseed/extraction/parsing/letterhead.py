@@ -51,7 +51,7 @@ def is_address(text: str) -> bool:
     key = build_key(text)
     if not key:
         return False
-    if not count_digits(text) and (GENERIC_WORDS.occurs_in(key) or " " not in key):
+    if not count_digits(text) and (GENERIC_WORDS.occurs_in(key) or " " not in text):
         return False
     patterns = (HOUSE_OR_POSTAL_NUMBER_PATTERN, US_ADDRESS_PATTERN)
     return ADDRESS_WORDS.occurs_in(key) or any(pattern.search(text) for pattern in patterns)

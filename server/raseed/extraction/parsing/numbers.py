@@ -26,7 +26,7 @@ SPLIT_DECIMALS_PATTERN = re.compile(r"(?<=[0-9])(?: ?([.,]) | ([.,]))(?=[0-9]{2}
 SPACE_GROUPED_PATTERN = re.compile(
     r"\D*(?<![a-z])([1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,][0-9]{2,3})?\D*"
 )
-MISSING_POINT_PATTERN = re.compile(r"^([0-9]+) ([0-9]{2})$")
+MISSING_POINT_PATTERN = re.compile(r"^([$€£]?[0-9]+) ([0-9]{2})$")
 
 
 @dataclass(frozen=True)

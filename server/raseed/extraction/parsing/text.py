@@ -9,7 +9,8 @@ CHARACTER_TRANSLATION = str.maketrans(
 )
 LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "'’")
 WORD_PATTERN = re.compile(r"[ء-ي]+|[^\W\d_ء-ي]+|#")
-MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z]{3})1(?![0-9.,%])")
+MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z][ael])1(?![0-9.,%])")
+MISSING_SPACE_PATTERN = re.compile(r"(?<=[a-z]{3})(?=[A-Z][A-Za-z]{2})")
 LOWERCASE_WORD_PATTERN = re.compile(r"\b[a-z]{2,}\b")
 MIN_SENTENCE_WORD_COUNT = 6
 ARABIC_LETTER_PATTERN = re.compile("[ء-ي]")
@@ -33,7 +34,8 @@ def fold_text(text: str) -> str:
 
 def split_words(text: str) -> list[str]:
     """Return the folded words of `text`, without digits or punctuation. "#" counts as a word."""
-    return WORD_PATTERN.findall(MISREAD_LETTER_PATTERN.sub(_restore_letter, fold_text(text)))
+    text = fold_text(MISSING_SPACE_PATTERN.sub(" ", text))
+    return WORD_PATTERN.findall(MISREAD_LETTER_PATTERN.sub(_restore_letter, text))
 
 
 def count_letters(text: str) -> int:

@@ -123,7 +123,9 @@ def _add_header_evidence(layout: Layout, evidence_by_name: dict[Name, set[str]])
     names = [name for name in names if all(WEIGHTS[item] > 0 for item in evidence_by_name[name])]
     if names:
         first_name = min(names, key=lambda name: name.row_index)
-        evidence_by_name[first_name].add("first")
+        evidence_by_name[first_name] |= collect_evidence(
+            first=True, above_address=_is_above_tagline_and_address(layout, first_name)
+        )
         largest_name = max(names, key=lambda name: name.cells[0].line.height)
         if layout.is_large(largest_name.cells[0]):
             evidence_by_name[largest_name].add("largest")
@@ -160,6 +162,14 @@ def _add_repetition_evidence(layout: Layout, evidence_by_name: dict[Name, set[st
                 ),
                 repeated=document_words.count(f" {name.key} ") > 1,
             )
+
+
+def _is_above_tagline_and_address(layout: Layout, name: Name) -> bool:
+    tagline = layout.find_cell_below(name.cells[-1])
+    if tagline is None or has_legal_form(tagline.text):
+        return False
+    below = layout.find_cell_below(tagline)
+    return below is not None and is_address(below.text)
 
 
 def _has_seller_label(layout: Layout, name: Name) -> bool:

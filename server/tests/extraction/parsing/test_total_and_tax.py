@@ -105,6 +105,11 @@ CASES = {
         "99.00",
     ),
     "sections": (["Parts total | 70.00", "Labor total | 20.00", "Total | 90.00"], None, "90.00"),
+    "unknown fee": (
+        ["Subtotal | 20.00", "Levy | 0.60", "TAX1 | 1.70", "Total | 22.30"],
+        "1.70",
+        "22.30",
+    ),
     "deposit": (["Total | 900.00", "Paid | 300.00", "Balance due | 600.00"], None, "900.00"),
     "paid in full": (["Total | 75.00", "Paid | 75.00", "Balance due | 0.00"], None, "75.00"),
     "headings above": (["Subtotal | VAT | Grand Total", "60.00 | 9.00 | 69.00"], "9.00", "69.00"),
