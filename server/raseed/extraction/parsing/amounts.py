@@ -63,9 +63,6 @@ class PrintedAmounts:
     def filter_by_role(self, *roles: Role) -> list[Amount]:
         return [amount for amount in self.items if amount.role in roles]
 
-    def get_values(self, *roles: Role) -> set[Decimal]:
-        return {amount.value for amount in self.filter_by_role(*roles)}
-
 
 def is_plausible_tax(total: Decimal, tax: Decimal) -> bool:
     return 0 <= tax <= total * MAX_TAX_RATE / (100 + MAX_TAX_RATE)

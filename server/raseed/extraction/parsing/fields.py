@@ -43,7 +43,8 @@ def parse_fields(
     stated = remove_invalid_values(einvoice or EMPTY_EINVOICE, company_tax_no, company_name)
     is_text_exact = source == "text"
     # The XML is the legal invoice, and the page only a rendering of it.
-    layout = Layout([] if stated.source == "xml" and stated.total else lines)
+    has_core_fields = all((stated.vendor_name, stated.invoice_date, stated.total))
+    layout = Layout([] if stated.source == "xml" and has_core_fields else lines)
     currency = merge_value(stated.currency, find_currency(layout, stated.vendor_tax_no))
     amounts = PrintedAmounts(layout, get_exponent(currency))
     total, tax = _find_total_and_tax(Arithmetic(amounts), stated, is_text_exact)

@@ -77,7 +77,7 @@ def find_names(layout: Layout) -> list[Name]:
 
 
 def has_legal_form(text: str) -> bool:
-    """A Latin legal form ends the name, which tells "Acme Co." from "Co. Reg." and "2 kg rice"."""
+    """A Latin legal form ends the name, which tells "Acme Co." from "Co. Reg."."""
     key = build_key(CLOSED_PARENTHESES_PATTERN.sub("", _extract_name_text(text)))
     return LEGAL_FORMS.occurs_in(key) if has_arabic_letters(key) else LEGAL_FORMS.is_suffix_of(key)
 

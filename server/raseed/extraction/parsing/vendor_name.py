@@ -120,6 +120,7 @@ def _add_header_evidence(layout: Layout, evidence_by_name: dict[Name, set[str]])
     for name in names:
         evidence_by_name[name] |= _collect_position_evidence(layout, name)
 
+    # Only a name with nothing against it can be the first or the largest.
     names = [name for name in names if all(WEIGHTS[item] > 0 for item in evidence_by_name[name])]
     if names:
         first_name = min(names, key=lambda name: name.row_index)
