@@ -58,7 +58,7 @@ export function isRecordLocked(record: Expense | null): boolean {
   return record?.status === "submitted" || record?.status === "approved";
 }
 
-export function getExtraction({
+function getExtraction({
   record,
   extractResponse,
 }: ExpenseState): Extraction | null {
@@ -140,8 +140,11 @@ export function getExpenseView(
   const isLocked = isWaitingToSend || isRecordLocked(record);
   const extraction = getExtraction(state);
   const prefilledFields = getPrefilledFields(extraction, advance);
-  // In submitted values, null means that the employee left the field empty.
-  const showsPrefilledFields = serverStatus === "draft" && !submit;
+  // In submitted values, a null number means that the employee left it empty.
+  const defaultFields =
+    serverStatus === "draft" && !submit
+      ? prefilledFields
+      : { ...prefilledFields, vendorTaxNo: null, invoiceNo: null };
 
   return {
     id: state.id,
@@ -157,10 +160,7 @@ export function getExpenseView(
     isExtractionFinished:
       !findItem(state, "upload") &&
       findItem(state, "extract")?.status !== "pending",
-    fields: mergeFields(
-      getSavedFields(state),
-      showsPrefilledFields ? prefilledFields : {},
-    ),
+    fields: mergeFields(getSavedFields(state), defaultFields),
     prefilledFields,
     extraction,
     extractionError:

@@ -30,7 +30,7 @@ function replaceUnsentValues(
 
 /** A null in `fields` stands for the prefilled value. */
 export function enqueueSave(edit: Edit, fields: ExpenseFields): ExpenseState {
-  // A rejected expense shows only its stored values, so it must store all of them.
+  // A rejected expense shows a null number as empty, so it stores the prefilled values too.
   const defaults =
     edit.view.group === "rejected" ? edit.view.prefilledFields : {};
   return replaceUnsentValues(edit, "save", mergeFields(fields, defaults));

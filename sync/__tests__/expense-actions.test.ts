@@ -213,6 +213,23 @@ describe("moveExpense", () => {
     });
   });
 
+  test("of a rejected expense to the receipt's currency prefills the amounts", async () => {
+    const { phone, api, advanceId } = await createScenario();
+    const source = api.finance.assignAdvance({
+      status: "active",
+      currency: "KWD",
+    });
+    await phone.pullChanges();
+    const id = await phone.captureReceipt(source.id);
+    await phone.submitExpense(id, createFields(18_800));
+    api.finance.rejectExpense(id, "Wrong project");
+    await phone.pullChanges();
+    await phone.moveExpense(id, advanceId);
+    expect(await phone.getExpense(id)).toMatchObject({
+      fields: { totalMinor: 23_000 },
+    });
+  });
+
   test("keeps a number that a refused submit had cleared", async () => {
     const { phone, api, advanceId } = await createScenario();
     const target = api.finance.assignAdvance({ status: "active" });

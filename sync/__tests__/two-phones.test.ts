@@ -1,3 +1,5 @@
+import { EMPTY_EXPENSE_FIELDS } from "@/libs/expense-fields";
+
 import { createFields, createScenario, SERVER_ERROR } from "./support/phone";
 
 /** Creates two phones that both show one draft. */
@@ -42,6 +44,17 @@ test("a submit that the server reports as locked stays read-only until the recor
   expect(await phone.getExpense(id)).toMatchObject({
     status: "submitted",
     isEditable: false,
+  });
+});
+
+test("a partial draft that arrives after a rejection leaves no required field empty", async () => {
+  const { phone, otherPhone, api, id } = await createSharedDraft();
+  await otherPhone.submitExpense(id, createFields(200));
+  api.finance.rejectExpense(id, "Wrong total");
+  await phone.saveExpense(id, { ...EMPTY_EXPENSE_FIELDS, category: "meals" });
+  expect(await phone.getExpense(id)).toMatchObject({
+    status: "rejected",
+    fields: { vendorName: "Falcon Ridge Hardware", totalMinor: 23_000 },
   });
 });
 
