@@ -34,12 +34,15 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Removes the control characters that the server refuses, and keeps tabs and line breaks. */
+/** Removes the control characters and lone surrogates that the server refuses. Keeps tabs and line breaks. */
 export function stripControlCharacters(text: string): string {
-  return text.replace(/[^\t\n\r\u0020-\u007E\u00A0-\uFFFF]/g, "");
+  return text.replace(
+    /[^\t\n\r\u0020-\u007E\u00A0-\uD7FF\uE000-\u{10FFFF}]/gu,
+    "",
+  );
 }
 
 /** Joins pasted lines and spreadsheet cells with spaces. */
 export function toSingleLine(text: string): string {
-  return stripControlCharacters(text).replace(/[\t\n\r]+/g, " ");
+  return stripControlCharacters(text).replace(/[\t\n\r\u2028\u2029]+/g, " ");
 }

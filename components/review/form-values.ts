@@ -1,4 +1,5 @@
 import type { Category } from "@/api/generated/types.gen";
+import type { ExpenseView } from "@/db/expense-view";
 import {
   EXPENSE_FIELD_NAMES,
   type ExpenseFieldName,
@@ -71,14 +72,28 @@ export function toExpenseFields(
   };
 }
 
+function isAmountUnsavable(
+  name: AmountFieldName,
+  text: string,
+  { currencyExponent, prefilledFields }: ExpenseView,
+): boolean {
+  const { amountMinor, error } = parseAmount(text, currencyExponent);
+  // A cleared amount would reopen with its prefilled value. An empty subtotal is computed again.
+  const isCleared =
+    amountMinor === null &&
+    prefilledFields[name] !== null &&
+    name !== "subtotalMinor";
+  return error !== null || isCleared;
+}
+
 /** Returns the fields whose text a draft cannot store as typed. */
 export function getUnsavableFields(
   values: FormValues,
-  currencyExponent: number,
+  expense: ExpenseView,
 ): ExpenseFieldName[] {
   return EXPENSE_FIELD_NAMES.filter((name) =>
     isAmountField(name)
-      ? parseAmount(values[name], currencyExponent).error !== null
+      ? isAmountUnsavable(name, values[name], expense)
       : isTextField(name) &&
         countCodePoints(values[name].trim()) > TEXT_LENGTH_LIMITS[name].max,
   );

@@ -14,8 +14,7 @@ export function LeaveGuard({ review }: { review: ReviewForm }): null {
   const navigation = useNavigation();
   const unsavableName = useFormSelector(
     review.form,
-    (values) =>
-      getUnsavableFields(values, review.expense.currencyExponent).at(0) ?? null,
+    (values) => getUnsavableFields(values, review.expense).at(0) ?? null,
   );
 
   async function confirmLeave(): Promise<boolean> {

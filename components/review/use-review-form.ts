@@ -134,10 +134,7 @@ export function useReviewForm(
   const autosave = useAutosave(writeDraft);
 
   async function validateDraft(): Promise<boolean> {
-    const unsavableNames = getUnsavableFields(
-      form.getValues(),
-      currencyExponent,
-    );
+    const unsavableNames = getUnsavableFields(form.getValues(), expense);
     return (
       unsavableNames.length === 0 ||
       form.trigger(unsavableNames, { shouldFocus: true })

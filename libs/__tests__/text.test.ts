@@ -38,6 +38,13 @@ test("control characters are removed, except tabs and line breaks", () => {
   expect(stripControlCharacters("a\u0000\u0085\tب\n🏗")).toBe("a\tب\n🏗");
 });
 
-test("pasted lines and cells are joined with spaces", () => {
-  expect(toSingleLine("Najd\r\nFuel\tStation")).toBe("Najd Fuel Station");
+test("half of a surrogate pair is removed", () => {
+  expect(stripControlCharacters("Najd\uD83C")).toBe("Najd");
 });
+
+test.each(["\r\n", "\t", "\u2028", "\u2029"])(
+  "a pasted %j becomes a space",
+  (separator) => {
+    expect(toSingleLine(`Najd${separator}Fuel`)).toBe("Najd Fuel");
+  },
+);
