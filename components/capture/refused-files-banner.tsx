@@ -1,13 +1,9 @@
-import { useFocusEffect } from "expo-router";
-import { useAtom, useSetAtom } from "jotai";
-import { type ReactElement, useCallback } from "react";
+import { useAtom } from "jotai";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import {
-  hasLeftRefusalListAtom,
-  refusedFilesAtom,
-} from "@/components/capture/use-capture-batch";
+import { refusedFilesAtom } from "@/components/capture/use-capture-batch";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -20,15 +16,6 @@ export function RefusedFilesBanner({
 }): ReactElement | null {
   const { t } = useTranslation();
   const [allRefusedFiles, setAllRefusedFiles] = useAtom(refusedFilesAtom);
-  const setHasLeft = useSetAtom(hasLeftRefusalListAtom);
-
-  useFocusEffect(
-    useCallback(() => {
-      setHasLeft(false);
-      return () => setHasLeft(true);
-    }, [setHasLeft]),
-  );
-
   const refusedFiles = allRefusedFiles.filter(
     (file) => file.advanceId === advanceId,
   );

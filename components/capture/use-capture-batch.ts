@@ -24,9 +24,6 @@ export const batchSizeAtom = atom((get) =>
 /** Kept until dismissed, because an import can end after the employee has left the queue. */
 export const refusedFilesAtom = atom<RefusedFile[]>([]);
 
-/** Whether the employee has left the screen that lists refused files since the last pick. */
-export const hasLeftRefusalListAtom = atom(false);
-
 type CaptureBatch = {
   startBatch: () => void;
   /** Never rejects: a refused file is recorded, and does not stop the others. */
@@ -63,7 +60,6 @@ export function useCaptureBatch(advanceId: string): CaptureBatch {
     }
 
     async function addFiles(files: PickedFile[]): Promise<void> {
-      store.set(hasLeftRefusalListAtom, false);
       const remainingFiles = [...files];
       let addedCount = 0;
       // A refused file frees its slot for a later one.
@@ -76,7 +72,8 @@ export function useCaptureBatch(advanceId: string): CaptureBatch {
       remainingFiles.forEach((file) => refuseFile(file, "batch_full"));
 
       const refusedCount = files.length - addedCount;
-      if (refusedCount > 0 && store.get(hasLeftRefusalListAtom))
+      // The list of refused files may be scrolled away, or its screen closed.
+      if (refusedCount > 0)
         toast.error(t("capture.refusedCount", { count: refusedCount }));
     }
 
