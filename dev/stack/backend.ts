@@ -87,7 +87,13 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const worker = startProcess({
     name: "worker",
     executable: getServerExecutable("celery"),
-    args: ["--quiet", "--app=raseed.worker", "worker", "--concurrency=2"],
+    args: [
+      "--quiet",
+      "--app=raseed.worker",
+      "worker",
+      "--concurrency=2",
+      "--without-mingle",
+    ],
     directory: SERVER_DIRECTORY,
     environment,
     ignoredOutput: CELERY_ROOT_WARNING,
