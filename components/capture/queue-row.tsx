@@ -5,8 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DeleteButton } from "@/components/capture/delete-button";
 import { ExpenseSummary } from "@/components/capture/expense-summary";
-import { useRetry } from "@/components/capture/use-retry";
-import { Button } from "@/components/ui/button";
+import { RecoveryButton } from "@/components/capture/recovery-button";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
@@ -37,21 +36,16 @@ function UploadProgress({ expenseId }: { expenseId: string }): ReactElement {
 }
 
 function FailureDetails({ expense }: QueueRowProps): ReactElement {
-  const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { retryExpense } = useRetry();
   return (
     <>
       <Text variant="callout" color="danger">
         {getErrorMessage(expense.failure, expense)}
       </Text>
       <View style={styles.actions}>
-        <Button
+        <RecoveryButton
+          expense={expense}
           variant="secondary"
-          size="small"
-          icon="refresh-cw"
-          label={t("queue.retry")}
-          onPress={() => retryExpense(expense.id)}
           style={styles.action}
         />
         {expense.canDelete && (

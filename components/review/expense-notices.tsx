@@ -1,9 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useRetry } from "@/components/capture/use-retry";
+import {
+  getRecoveryAction,
+  RecoveryButton,
+} from "@/components/capture/recovery-button";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
 import { Paragraphs } from "@/components/ui/paragraphs";
 import type { ExpenseView } from "@/db/expense-view";
 import { useErrorMessage } from "@/hooks/use-error-message";
@@ -18,11 +20,6 @@ type NoticeProps = { expense: ExpenseView };
 function FailureNotice({ expense }: NoticeProps): ReactElement {
   const { t } = useTranslation();
   const getErrorMessage = useErrorMessage();
-  const { retryExpense } = useRetry();
-  // Refused values need a correction and Submit: Retry would send them again unchanged.
-  const areValuesRefused =
-    expense.failure?.code === "validation_failed" ||
-    expense.failure?.code === "exceeds_available";
   const refusedLabels = EXPENSE_FIELD_NAMES.filter(
     (name) => expense.failure?.fields?.[name],
   ).map((name) => t(`review.fields.${name}`));
@@ -32,13 +29,8 @@ function FailureNotice({ expense }: NoticeProps): ReactElement {
       title={getErrorMessage(expense.failure, expense)}
       message={refusedLabels.join(t("capture.listSeparator"))}
     >
-      {!areValuesRefused && (
-        <Button
-          size="small"
-          icon="refresh-cw"
-          label={t("queue.retry")}
-          onPress={() => retryExpense(expense.id)}
-        />
+      {getRecoveryAction(expense) !== "correct" && (
+        <RecoveryButton expense={expense} />
       )}
     </Banner>
   );

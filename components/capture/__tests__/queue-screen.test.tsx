@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import * as expenseSummary from "@/components/capture/expense-summary";
 import { pressButton } from "@/dev/testing/user-actions";
@@ -146,6 +147,36 @@ test("a failed row can be deleted", async () => {
   await pressButton("Delete");
 
   expect(await screen.findByText("No receipts waiting")).toBeVisible();
+});
+
+describe("the row of a refused submit", () => {
+  async function submitAfterUnseenChange(changeAdvance) {
+    scenario.api.setSocketsAvailable(false);
+    await scenario.launchApp(`/expenses/${scenario.addExpense().id}`);
+    await screen.findByText("Total");
+    changeAdvance(scenario.advance.id);
+    await pressButton("Submit");
+    await screen.findByText("Failed");
+    await act(async () => router.push("/queue"));
+  }
+
+  test("leads to a correction if the budget was reduced", async () => {
+    await submitAfterUnseenChange((id) =>
+      scenario.api.finance.updateAdvance(id, { budgetMinor: 100 }),
+    );
+
+    await pressButton("Correct");
+
+    expect(await screen.findByLabelText("Total")).toHaveDisplayValue("230.00");
+  });
+
+  test("leads to a move if the advance was settled", async () => {
+    await submitAfterUnseenChange(scenario.api.finance.settleAdvance);
+
+    await pressButton("Move to another advance");
+
+    expect(await screen.findByText("No other active advance")).toBeVisible();
+  });
 });
 
 describe("with receipts on two advances", () => {
