@@ -173,3 +173,11 @@ async def test_deleting_a_rejected_expense_keeps_its_file(employee, rejected_exp
     assert (await employee.delete_expense(rejected_expense)).status_code == 204
 
     assert len(list_stored_files(settings)) == 1
+
+
+async def test_deleted_drafts_file_is_not_found(employee, draft):
+    await employee.delete_expense(draft)
+
+    response = await employee.get(f"/documents/{draft['documentId']}/file")
+
+    assert get_error(response) == (404, "not_found")

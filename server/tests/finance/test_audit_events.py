@@ -41,3 +41,15 @@ async def test_replay_and_refusal_record_nothing(finance, advance, expense):
     read_json(await finance.update_advance(advance, budgetMinor=1), 409)
 
     assert await list_events(finance, advance) == events
+
+
+async def test_deletion_is_recorded_on_the_advance_of_the_last_submission(
+    finance, employee, advance, expense
+):
+    read_json(await finance.reject_expense(expense))
+    other_advance = await finance.create_active_advance(employee)
+    read_json(await employee.save_expense(expense, advanceId=other_advance["id"]))
+
+    await employee.delete_expense(expense)
+
+    assert (await list_events(finance, advance))[-1]["action"] == "expense_deleted"

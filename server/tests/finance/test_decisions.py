@@ -20,6 +20,14 @@ async def test_rejection_removes_the_total_from_pending(finance, employee, advan
     assert await pull_balance(employee, advance) == (0, 0)
 
 
+async def test_decision_moves_the_advance_past_the_cursor(finance, employee, advance, expense):
+    read_json(await finance.approve_expense(expense))
+
+    records = read_json(await employee.get("/advances", params={"since": expense["updatedAt"]}))
+
+    assert [record["id"] for record in records] == [advance["id"]]
+
+
 async def test_employee_pulls_the_rejection_reason(finance, employee, expense):
     read_json(await finance.reject_expense(expense, "الصورة غير واضحة"))
 

@@ -96,6 +96,22 @@ async def test_duplicate_of_another_employee_is_flagged(
     assert [item["duplicateExpenseIds"] for item in items] == [[second["id"]], [first["id"]]]
 
 
+@pytest.mark.parametrize("field_name", ["vendorName", "invoiceDate", "totalMinor"])
+async def test_other_vendor_date_or_total_is_no_duplicate(
+    finance, employee, advance, expense, clock, field_name
+):
+    other_fields = {
+        "vendorName": "Najd Fuel",
+        "invoiceDate": str(clock.now.date()),
+        "totalMinor": 500,
+    }
+    fields = {name: expense[name] for name in other_fields} | {field_name: other_fields[field_name]}
+
+    await employee.create_submitted_expense(advance, **fields)
+
+    assert (await get_expense(finance, expense))["duplicateExpenseIds"] == []
+
+
 async def test_empty_numbers_do_not_match(finance, employee, advance):
     fields = {"vendorTaxNo": "300000000000003", "invoiceNo": ""}
     await employee.create_submitted_expense(advance, **fields)

@@ -59,6 +59,15 @@ async def test_withdrawn_advance_has_nothing_to_return(finance, employee):
     assert get_rows(await load_statement(finance, advance), "Amount to return") == [[0]]
 
 
+async def test_statement_lists_a_resubmitted_expense_once(finance, employee, advance, expense):
+    read_json(await finance.reject_expense(expense))
+    read_json(await employee.submit_expense(expense, totalMinor=25_000))
+
+    invoices = get_invoices(await load_statement(finance, advance))
+
+    assert [invoice["Total"].value for invoice in invoices] == [250]
+
+
 async def test_category_totals_count_only_approved_expenses(
     finance, employee, advance, create_approved_expense
 ):

@@ -3,7 +3,7 @@
 import asyncio
 from dataclasses import dataclass
 
-from hypothesis import HealthCheck, seed, settings
+from hypothesis import HealthCheck, Phase, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     Bundle,
@@ -204,6 +204,8 @@ async def test_balances_match_the_model(finance, sign_in):
         stateful_step_count=40,
         deadline=None,
         database=None,
+        # Shrinking a failed sequence of real requests takes minutes.
+        phases=[Phase.generate],
         suppress_health_check=list(HealthCheck),
     )
     await asyncio.to_thread(run_state_machine_as_test, create_machine, settings=machine_settings)
