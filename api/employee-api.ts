@@ -77,10 +77,7 @@ export function createEmployeeApi(
       const response = await sendRequest<Body>(transport, {
         signal: credentials.signal,
         ...request,
-        headers: {
-          ...request.headers,
-          Authorization: `Bearer ${credentials.token}`,
-        },
+        headers: { Authorization: `Bearer ${credentials.token}` },
       });
       if (response.status === 202) throw new ApiError("timeout");
       return response.data;
@@ -124,8 +121,6 @@ export function createEmployeeApi(
         method: "POST",
         url: "/documents",
         data: createUploadForm(upload),
-        // In React Native, axios otherwise labels the body as URL-encoded, which Android rejects.
-        headers: { "Content-Type": "multipart/form-data" },
         isExpectedResponse: expectProperty<Document>("pages"),
       }),
     downloadImage: (documentId, pageNumber) =>
