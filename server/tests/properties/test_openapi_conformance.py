@@ -3,7 +3,6 @@
 import asyncio
 import json
 import sys
-from pathlib import Path
 
 from tests.support.database import SERVER_DIRECTORY
 from tests.support.extractions import store_extraction
@@ -49,7 +48,9 @@ parameters."path.id" = {{ dictionary = "documents", probability = 0.9 }}
 
 async def run_schemathesis(api_url, working_directory):
     process = await asyncio.create_subprocess_exec(
-        Path(sys.executable).with_name("schemathesis"),
+        sys.executable,
+        "-m",
+        "schemathesis.cli",
         "run",
         SERVER_DIRECTORY / "openapi.json",
         f"--url={api_url}",
