@@ -34,6 +34,7 @@ async function readDecision(): Promise<string> {
   const argumentText = process.argv.slice(2).join(" ");
   if (argumentText || !process.stdin.isTTY) return argumentText;
   const terminal = createInterface(process.stdin, process.stdout);
+  terminal.on("SIGINT", () => process.exit());
   return terminal.question(`Type ${USAGE}: `).finally(() => terminal.close());
 }
 
@@ -45,9 +46,10 @@ async function decideExpense(): Promise<void> {
     console.log(`${index + 1}. ${describeExpense(expense)}`),
   );
 
-  const [action, number, ...reasonWords] = (await readDecision())
+  const [firstWord, number, ...reasonWords] = (await readDecision())
     .trim()
     .split(/\s+/);
+  const action = firstWord.toLowerCase();
   const expense = expenses[Number(number) - 1];
   if (!action) {
     console.log(

@@ -45,6 +45,7 @@ ${await renderQrCode(phoneUrl, { type: "terminal", small: true })}
 Browser          ${previewUrl}
 Phone (Expo Go)  ${phoneUrl}, or scan the code above
 API              ${apiUrl}
+Database         ${DEVELOPMENT_DATABASE}
 Test logins      ${logins.join(", ")}
 Sample receipts  ${SAMPLES_DIRECTORY}
 
@@ -62,7 +63,9 @@ async function startDevelopmentStack(): Promise<void> {
   const phonePort = await getPort({ port: 8081 });
   const previewPort = await getPort({ port: 8082 });
   const previewUrl = `http://localhost:${previewPort}`;
-  const { address: lanAddress } = await lanNetwork({ noDhcp: true });
+  const lanAddress =
+    process.env.REACT_NATIVE_PACKAGER_HOSTNAME ||
+    (await lanNetwork({ noDhcp: true })).address;
 
   const [{ apiUrl }] = await Promise.all([
     startBackend({

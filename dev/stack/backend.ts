@@ -1,14 +1,13 @@
-import { getServerExecutable, SERVER_DIRECTORY } from "./paths";
+import { COMPANY } from "../samples/parties";
 import type { MessageSink } from "./message-sink";
+import { getServerExecutable, SERVER_DIRECTORY } from "./paths";
 import { getDatabaseUrl } from "./postgres";
 import {
   runExecutable,
   startProcess,
   type BackgroundProcess,
 } from "./processes";
-import { COMPANY } from "../samples/parties";
-
-export const REDIS_URL = process.env.REDIS_URL ?? "redis://localhost:6379/0";
+import { getRedisUrl } from "./service-urls";
 
 // Printed at every start in a development container, where the user is root.
 const CELERY_ROOT_WARNING =
@@ -34,7 +33,7 @@ export type Backend = {
 function buildEnvironment(options: BackendOptions): Record<string, string> {
   return {
     DATABASE_URL: getDatabaseUrl(options.databaseName),
-    REDIS_URL,
+    REDIS_URL: getRedisUrl(),
     SECRET_KEY: options.secretKey,
     STORAGE_DIRECTORY: options.storageDirectory,
     SMTP_HOST: "127.0.0.1",

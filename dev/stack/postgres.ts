@@ -1,15 +1,15 @@
 import { runExecutable } from "./processes";
+import { getPostgresUrl } from "./service-urls";
 import { SetupError } from "./setup-error";
 
-const SERVER_URL = process.env.DATABASE_URL ?? "postgresql:///postgres";
-
 async function runSql(statement: string): Promise<string> {
+  const serverUrl = getPostgresUrl();
   const options = ["--no-psqlrc", "--no-password", "--tuples-only"];
   try {
     const { stdout } = await runExecutable("psql", [
       ...options,
       `--command=${statement}`,
-      SERVER_URL,
+      serverUrl,
     ]);
     return stdout.trim();
   } catch (error) {
@@ -22,7 +22,7 @@ async function runSql(statement: string): Promise<string> {
 
 /** The address of `databaseName` on the PostgreSQL server that DATABASE_URL names. */
 export function getDatabaseUrl(databaseName: string): string {
-  const url = new URL(SERVER_URL);
+  const url = new URL(getPostgresUrl());
   url.pathname = `/${databaseName}`;
   return url.href;
 }

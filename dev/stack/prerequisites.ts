@@ -2,10 +2,10 @@ import { once } from "node:events";
 import { existsSync } from "node:fs";
 import { connect } from "node:net";
 
-import { REDIS_URL } from "./backend";
 import { findChromium } from "./chromium";
 import { getServerExecutable } from "./paths";
 import { runExecutable } from "./processes";
+import { getRedisUrl } from "./service-urls";
 import { SetupError } from "./setup-error";
 
 function checkServerPackages(): void {
@@ -28,7 +28,7 @@ async function checkTesseract(): Promise<void> {
 }
 
 async function checkRedis(): Promise<void> {
-  const { host, hostname, port } = new URL(REDIS_URL);
+  const { host, hostname, port } = new URL(getRedisUrl());
   const socket = connect(Number(port || 6379), hostname);
   try {
     await once(socket, "connect");
