@@ -18,7 +18,7 @@ export function useErrorMessage(): (
   return (error, currency) => {
     const { code, excessMinor }: CodedError = error ?? {};
     if (currency && excessMinor) {
-      return t("errors.exceedsAvailableBy", {
+      return t("errors.exceededAvailableBy", {
         amount: formatFigure(excessMinor, currency),
       });
     }

@@ -76,7 +76,7 @@ export function AdvanceDetailScreen({
 }): ReactElement {
   return (
     <AdvanceLoader advanceId={advanceId}>
-      {(advance) => <AdvanceDetail advance={advance} />}
+      {(advance) => <AdvanceDetail key={advance.id} advance={advance} />}
     </AdvanceLoader>
   );
 }

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import {
   createFakeServices,
@@ -140,6 +141,23 @@ describe("history", () => {
     await screen.findByText("No matching expenses");
     await pressButton("Clear search");
     expect(await screen.findByText(/Desert Fuel/)).toBeVisible();
+  });
+
+  test("a search does not carry over to another advance", async () => {
+    const otherAdvance = services.api.finance.assignAdvance({
+      status: "active",
+    });
+    services.api.addExpense({
+      advanceId: otherAdvance.id,
+      status: "approved",
+    });
+    addExpense("approved", 1_000);
+    await openDetail();
+    fireEvent.changeText(await screen.findByRole("searchbox"), "cement");
+    act(() => router.push(`/advances/${otherAdvance.id}/terms`));
+    await screen.findByText(/You accepted these terms/);
+    act(() => router.dismissTo(`/advances/${otherAdvance.id}`));
+    expect(await screen.findByRole("searchbox")).toHaveDisplayValue("");
   });
 
   test("a link leads back to this advance's queue", async () => {
