@@ -3,6 +3,8 @@
 .preview { display: flex; flex: 1; flex-direction: column; min-width: 0; }
 .phone { position: relative; flex: 1; overflow: hidden; }
 .phone * { scrollbar-width: none; }
+/* A covered screen keeps its layout, as on a phone. FlashList can stay blank after measuring rows of height 0. */
+.phone [aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }
 
 .tab-notice { margin: 24px; font: 16px system-ui, sans-serif; animation: appear 1s step-end; }
 @keyframes appear { from { opacity: 0; } }
