@@ -11,7 +11,13 @@ from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, sele
 from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary.files import load_vocabulary
 
-WEIGHTS = {"printed": 2.0, "most_frequent": 0.8, "repeated": 1.5, "country": 3.4}
+WEIGHTS = {
+    "printed": 2.0,
+    "most_frequent": 0.8,
+    "repeated": 0.5,
+    "beside_price": 2.0,
+    "country": 4.2,
+}
 OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")
 DEFAULT_EXPONENT = 2
 EXPONENT_BY_CODE: dict[str, int] = {
@@ -25,16 +31,24 @@ CODE_BY_SYMBOL = {
 SYMBOL_PATTERN = re.compile(
     rf"(?<![^\W\d])(?<!\.)(?:{'|'.join(map(re.escape, CODE_BY_SYMBOL))})(?!\.?[^\W\d])"
 )
+PRICE_SYMBOL_PATTERN = re.compile(
+    rf"({SYMBOL_PATTERN.pattern})\W{{0,2}}[0-9]+[.,][0-9]"
+    rf"|[.,][0-9]{{2,3}} ?({SYMBOL_PATTERN.pattern})"
+)
 
 
 def find_currency(layout: Layout, stated_tax_no: str | None) -> FieldValue[str] | None:
     """Return None when unsure: another currency than the advance's empties the amounts."""
-    symbols = SYMBOL_PATTERN.findall(fold_text(layout.text))
-    counts = Counter(CODE_BY_SYMBOL[symbol] for symbol in symbols)
+    text = fold_text(layout.text)
+    counts = Counter(CODE_BY_SYMBOL[symbol] for symbol in SYMBOL_PATTERN.findall(text))
+    price_codes = {CODE_BY_SYMBOL["".join(groups)] for groups in PRICE_SYMBOL_PATTERN.findall(text)}
     evidence_by_code: dict[str, set[str]] = defaultdict(set)
     for code, count in counts.items():
         evidence_by_code[code] = collect_evidence(
-            printed=True, most_frequent=count == max(counts.values()), repeated=count > 1
+            printed=True,
+            most_frequent=count == max(counts.values()),
+            repeated=count > 1,
+            beside_price=code in price_codes,
         )
     if SAUDI_TAX_NO_PATTERN.search(stated_tax_no or layout.text):
         evidence_by_code["SAR"].add("country")

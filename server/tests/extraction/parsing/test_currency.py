@@ -9,6 +9,7 @@ from tests.extraction.parsing.documents import HEADER_ROWS, parse_rows
         (["Total | 46.00 ر.س"], "SAR"),
         (["VAT No 301234567800003", "Total | 46.00"], "SAR"),
         (["VAT No 301234567800003", "VAT | USD 6.00", "Total | USD 46.00"], "USD"),
+        (["VAT No 301234567800003", "Lock KD-40", "Key KD-41", "Total | 46.00"], "SAR"),
         (["Total | AED46.00"], "AED"),
         (["Total | BHD 4.600"], "BHD"),
         (["Kenanga Sdn. Bhd.", "Total | 46.00"], "MYR"),
