@@ -13,6 +13,8 @@ ARABIC_DIGITS = "٠١٢٣٤٥٦٧٨٩"
 ALPHABET = ARABIC_LETTERS + ARABIC_DIGITS + string.digits + string.ascii_uppercase + ".,:/-%()#*"
 TATWEEL = "ـ"
 VOCABULARY = tomllib.loads(Path(__file__).with_name("vocabulary.toml").read_text("utf-8"))
+MONTH_NAMES = VOCABULARY["month_names"]
+LABELS = VOCABULARY["labels"] + MONTH_NAMES
 
 _TO_ARABIC_DIGITS = str.maketrans(string.digits, ARABIC_DIGITS)
 _TO_ARABIC_SEPARATORS = str.maketrans(".,%", "٫٬٪")
@@ -47,8 +49,26 @@ def generate_tokens(dictionary: list[str]) -> list[str]:
         (6, [_generate_latin_word(), random.choice([" ", " ", ", ", "*"]), _generate_latin_word()]),
         (5, [_generate_latin_word(), random.choice([" ", ": ", "-", ". "]), number]),
     ]
-    weights, layouts = zip(*weighted_layouts, strict=True)
-    return [token for token in random.choices(layouts, weights)[0] if token]
+    return _choose_layout(weighted_layouts)
+
+
+def generate_number_tokens(dictionary: list[str]) -> list[str]:
+    """Return a line of the hardest kind: Arabic-Indic numbers among words, and runs of zeros."""
+    word, month = _generate_arabic_word(dictionary), random.choice(MONTH_NAMES)
+    year, day = str(random.randint(2015, 2045)), str(random.randint(1, 31))
+    time = f"{random.randint(0, 23):02}:{random.randint(0, 59):02}"
+    numeric_date = random.choice("/-").join([year, f"{random.randint(1, 12):02}", day.zfill(2)])
+    weighted_layouts = [
+        (4, [year, " ", month, " ", day]),
+        (2, [time, " ", year, " ", month, " ", day.zfill(2)]),
+        (3, [month, " ", day, random.choice([" ", " :", " : "]), word]),
+        (3, [word, " ", day]),
+        (2, [time, " ", numeric_date][:: random.choice([1, -1])]),
+        (3, [f"3{random.randrange(10**9):09}{random.choice('001')}0003"]),
+        (5, [f"{10 ** random.uniform(0, 4):,.2f}".translate(_TO_ARABIC_SEPARATORS)]),
+        (1, [random.choice(["AED", "SAR", "SR"]), " ", day + "0" * random.randint(0, 3)]),
+    ]
+    return [token.translate(_TO_ARABIC_DIGITS) for token in _choose_layout(weighted_layouts)]
 
 
 def get_transcript(tokens: list[str]) -> str:
@@ -57,9 +77,14 @@ def get_transcript(tokens: list[str]) -> str:
     return text.translate(_TO_ALPHABET).upper().strip()
 
 
+def _choose_layout(weighted_layouts: list[tuple[int, list[str]]]) -> list[str]:
+    weights, layouts = zip(*weighted_layouts, strict=True)
+    return [token for token in random.choices(layouts, weights)[0] if token]
+
+
 def _generate_arabic_phrase(dictionary: list[str]) -> str:
     if random.random() < 0.35:
-        phrase: str = random.choice(VOCABULARY["labels"])
+        phrase: str = random.choice(LABELS)
     else:
         word_count = random.choice([1, 2, 2, 3])
         phrase = " ".join(_generate_arabic_word(dictionary) for _ in range(word_count))
@@ -79,7 +104,7 @@ def _generate_arabic_word(dictionary: list[str]) -> str:
         prefix + random.choice(dictionary) + suffix,
         random.choice(VOCABULARY["name_words"]),
         random.choice(VOCABULARY["business_types"]),
-        random.choice(random.choice(VOCABULARY["labels"]).split()),
+        random.choice(random.choice(LABELS).split()),
     ]
     return random.choices(candidates, weights=[45, 33, 8, 14])[0]
 

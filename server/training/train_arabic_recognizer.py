@@ -21,7 +21,13 @@ from raseed.extraction.ocr.models import ARABIC_RECOGNIZER_PATH, normalize_pixel
 from training.augmentation import augment_mask
 from training.network import ConvolutionMuon, Recognizer
 from training.rendering import LineRenderer
-from training.text_samples import ALPHABET, generate_tokens, get_transcript, read_dictionary
+from training.text_samples import (
+    ALPHABET,
+    generate_number_tokens,
+    generate_tokens,
+    get_transcript,
+    read_dictionary,
+)
 
 SEED = 1
 BATCH_SIZE = 24
@@ -38,16 +44,32 @@ CLASSES = ["", *ALPHABET, " "]
 
 
 @dataclass(frozen=True)
+class Stage:
+    step_count: int
+    learning_rate: float
+    number_line_share: float
+
+
+STAGES = (
+    Stage(step_count=10_000, learning_rate=0.015, number_line_share=0),
+    Stage(step_count=1_100, learning_rate=0.002, number_line_share=0.3),
+)
+
+
+@dataclass(frozen=True)
 class Sample:
     mask: MatLike
     transcript: str
 
 
-def render_samples(share_directory: Path, sample_count: int) -> Iterator[Sample]:
+def render_samples(share_directory: Path, stage: Stage) -> Iterator[Sample]:
     dictionary = read_dictionary(share_directory / "hunspell" / "ar.dic")
     renderer = LineRenderer(share_directory / "fonts")
-    for _ in range(sample_count):
-        tokens = generate_tokens(dictionary)
+    for _ in range(stage.step_count * BATCH_SIZE // EPOCH_COUNT):
+        if random.random() < stage.number_line_share:
+            tokens = generate_number_tokens(dictionary)
+        else:
+            tokens = generate_tokens(dictionary)
         yield Sample(renderer.render_mask(tokens), get_transcript(tokens))
 
 
@@ -78,26 +100,25 @@ def compute_loss(model: Recognizer, batch: list[Sample]) -> Tensor:
     return total_loss / len(targets)
 
 
-def train_model(samples: list[Sample], step_count: int) -> Recognizer:
-    model = Recognizer(len(CLASSES))
+def train_stage(model: Recognizer, samples: list[Sample], stage: Stage) -> None:
     model.to(memory_format=torch.channels_last)
     hidden_kernels = [parameter for parameter in model.parameters() if parameter.ndim == 4][1:-1]
     other_parameters = [
         parameter for parameter in model.parameters() if parameter not in set(hidden_kernels)
     ]
     optimizers = [
-        ConvolutionMuon(hidden_kernels, learning_rate=0.015),
-        torch.optim.AdamW(other_parameters, lr=0.003, fused=True),
+        ConvolutionMuon(hidden_kernels, stage.learning_rate),
+        torch.optim.AdamW(other_parameters, lr=stage.learning_rate / 5, fused=True),
     ]
 
     def get_rate_factor(step: int) -> float:
-        return min((step + 1) / WARMUP_STEP_COUNT, 1, (1 - step / step_count) / DECAY_SHARE)
+        return min((step + 1) / WARMUP_STEP_COUNT, 1, (1 - step / stage.step_count) / DECAY_SHARE)
 
     schedulers = [
         torch.optim.lr_scheduler.LambdaLR(optimizer, get_rate_factor) for optimizer in optimizers
     ]
     losses = []
-    for step, batch in enumerate(islice(iterate_batches(samples), step_count), start=1):
+    for step, batch in enumerate(islice(iterate_batches(samples), stage.step_count), start=1):
         model.zero_grad()
         loss = compute_loss(model, batch)
         loss.backward()
@@ -108,7 +129,6 @@ def train_model(samples: list[Sample], step_count: int) -> Recognizer:
         if step % REPORT_INTERVAL == 0:
             mean_loss = fmean(losses[-REPORT_INTERVAL:])
             click.echo(f"step {step}: loss {mean_loss:.3f}, {time.process_time():.0f} CPU s")
-    return model
 
 
 def export_model(model: Recognizer, output_path: Path) -> None:
@@ -133,17 +153,17 @@ def export_model(model: Recognizer, output_path: Path) -> None:
     default="/usr/share",
     help="Holds fonts/ (see fonts.toml) and hunspell/ar.dic (Debian's hunspell-ar).",
 )
-@click.option("--step-count", default=10_000)
 @click.option("--output-path", type=Path, default=str(ARABIC_RECOGNIZER_PATH))
-def main(share_directory: Path, step_count: int, output_path: Path) -> None:
+def main(share_directory: Path, output_path: Path) -> None:
     random.seed(SEED)
     np.random.seed(SEED)
     torch.manual_seed(SEED)
     torch.set_num_threads(1)
     torch.set_flush_denormal(True)
-    samples = list(render_samples(share_directory, step_count * BATCH_SIZE // EPOCH_COUNT))
-    click.echo(f"rendered {len(samples)} lines, {time.process_time():.0f} CPU s")
-    export_model(train_model(samples, step_count), output_path)
+    model = Recognizer(len(CLASSES))
+    for stage in STAGES:
+        train_stage(model, list(render_samples(share_directory, stage)), stage)
+    export_model(model, output_path)
 
 
 if __name__ == "__main__":

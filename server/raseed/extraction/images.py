@@ -1,6 +1,7 @@
 """Decodes a JPEG or PNG file to an upright grayscale array of bounded size."""
 
 import math
+from contextlib import closing
 from io import BytesIO
 
 import cv2
@@ -22,7 +23,7 @@ cv2.setNumThreads(1)
 
 def decode_image(content: bytes) -> MatLike:
     try:
-        with Image.open(BytesIO(content), formats=["JPEG", "PNG"]) as source:
+        with closing(Image.open(BytesIO(content), formats=["JPEG", "PNG"])) as source:
             reserve_image_memory(*source.size)
             factor = _get_reduction_factor(source)
             source.draft("L", (max(1, source.width // factor), max(1, source.height // factor)))
@@ -30,6 +31,8 @@ def decode_image(content: bytes) -> MatLike:
             orientation = source.getexif().get(ExifTags.Base.Orientation)
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise UnreadableFileError(f"cannot decode the image: {error}") from error
+    if factor > 1:
+        release_free_memory()
     image.getexif()[ExifTags.Base.Orientation] = orientation
     return np.asarray(ImageOps.exif_transpose(image))
 

@@ -5,6 +5,6 @@ import platform
 
 
 def release_free_memory() -> None:
-    """Make room for a large image: glibc retains about 100 MiB that the models have freed."""
+    """Return freed heap pages to the system; glibc would retain hundreds of MiB of them."""
     if platform.libc_ver()[0] == "glibc":
         ctypes.CDLL(None).malloc_trim(0)

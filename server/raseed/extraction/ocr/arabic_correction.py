@@ -14,6 +14,8 @@ from raseed.extraction.ocr.tesseract import Word, read_words
 ARABIC_SPAN_PATTERN = re.compile("[ء-ي][ء-ي ]{2,}[ء-ي]")
 NON_LETTER_PATTERN = re.compile("[^ء-غف-ي]")
 MIN_CERTAIN_PROBABILITY = 0.9
+# Covers a till receipt, or the names at the top of an invoice. Labels tolerate a wrong letter.
+MAX_SPAN_COUNT = 16
 # Tesseract rates a whole word, which is lower than the probability of each of its letters.
 WORD_CONFIDENCE_BONUS = 0.1
 
@@ -26,7 +28,7 @@ def correct_arabic_words(
         for line_index, (crop, transcript) in enumerate(zip(crops, transcripts, strict=True))
         for span in find_spans(crop, transcript, ARABIC_SPAN_PATTERN)
         if _get_min_probability(span.transcript.characters) < MIN_CERTAIN_PROBABILITY
-    ]
+    ][:MAX_SPAN_COUNT]
     words_by_span = read_words([span.crop for _, span in uncertain_spans])
     lines = [list(transcript.characters) for transcript in transcripts]
     for (line_index, span), words in zip(uncertain_spans, words_by_span, strict=True):

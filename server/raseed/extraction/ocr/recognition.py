@@ -27,16 +27,24 @@ MIN_RELIABLE_CONFIDENCE = 0.85
 def recognize_crops(crops: Sequence[MatLike]) -> list[Transcript]:
     """Read `crops`, which run from the top of the page to the bottom."""
     drafts = [draft_transcript(crop) for crop in crops]
-    if not _has_arabic_text(drafts):
-        return [
-            draft if _is_final_draft(draft, line_index) else recognize_latin_text(crop, draft)
-            for line_index, (crop, draft) in enumerate(zip(crops, drafts, strict=True))
-        ]
+    reread_crop = recognize_latin_text
+    if _has_arabic_text(drafts):
+        drafts = _improve_arabic_drafts(crops, drafts)
+        reread_crop = _reread_latin_text
+    return [
+        draft if _is_final_draft(draft, line_index) else reread_crop(crop, draft)
+        for line_index, (crop, draft) in enumerate(zip(crops, drafts, strict=True))
+    ]
+
+
+def _improve_arabic_drafts(
+    crops: Sequence[MatLike], drafts: Sequence[Transcript]
+) -> list[Transcript]:
     refined_drafts = [
         refine_transcript(crop, draft) if ARABIC_CHARACTER_PATTERN.search(draft.text) else draft
         for crop, draft in zip(crops, drafts, strict=True)
     ]
-    return list(map(_reread_latin_text, crops, correct_arabic_words(crops, refined_drafts)))
+    return correct_arabic_words(crops, refined_drafts)
 
 
 def _has_arabic_text(drafts: Sequence[Transcript]) -> bool:

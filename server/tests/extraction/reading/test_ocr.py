@@ -37,6 +37,13 @@ def test_reads_latin_characters_inside_an_arabic_line():
     assert text in recognize_texts(draw_receipt([*ARABIC_ROWS[:2], (text, "")]))
 
 
+@pytest.mark.parametrize("day", ["٥", "٧", "١٧", "٢٥"])
+def test_reads_an_arabic_indic_day_before_a_month_name(day):
+    text = f"{day} مارس ٢٠٢٦"
+
+    assert text in recognize_texts(draw_receipt([*ARABIC_ROWS[:2], (text, "")]))
+
+
 def test_rows_are_level_under_perspective():
     matrix = np.array([[1.2, 0, 0], [0.1, 1, 0], [0.0004, 0, 1]])
     image = cv2.warpPerspective(np.asarray(draw_receipt()), matrix, (640, 540), borderValue=255)
