@@ -55,7 +55,7 @@ def match_natural_key(column: Mapped[str], key: str) -> ColumnElement[bool]:
 
 
 def _create_engine(settings: DatabaseSettings, pool_options: dict[str, Any]) -> AsyncEngine:
-    # libpq parses DATABASE_URL, so every form that psql accepts works.
+    # libpq parses DATABASE_URL, so every URL that psql accepts works.
     connect_args = {
         "connect_timeout": CONNECT_TIMEOUT_SECONDS,
         "tcp_user_timeout": TCP_USER_TIMEOUT_MS,

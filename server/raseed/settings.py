@@ -1,5 +1,6 @@
 """Settings from environment variables or `.env`. Each process requires only those that it uses."""
 
+import re
 import sys
 from email.utils import parseaddr
 from pathlib import Path
@@ -15,6 +16,9 @@ from redis.asyncio.connection import parse_url
 
 # `uvicorn --workers` endlessly restarts a process that exits with any other status.
 START_UP_FAILURE_STATUS = 3
+
+# After an unencoded @ or /, libpq would read the rest of the password as a host or database name.
+_DATABASE_URL_PATTERN = re.compile(r"postgres(ql)?://([^@/]*@)?[^@?]*(\?.*)?")
 
 
 class DatabaseSettings(BaseSettings):
@@ -33,8 +37,11 @@ class DatabaseSettings(BaseSettings):
     @field_validator("database_url")
     @classmethod
     def validate_database_url(cls, url: SecretStr) -> SecretStr:
-        message = "expected a URL such as postgresql://user:password@host/database"
-        if not url.get_secret_value().startswith(("postgresql://", "postgres://")):
+        message = (
+            "expected a URL such as postgresql://user:password@host/database; "
+            "percent-encode the password (@ is %40, / is %2F, % is %25)"
+        )
+        if not _DATABASE_URL_PATTERN.fullmatch(url.get_secret_value()):
             raise ValueError(message)
         try:
             conninfo_to_dict(url.get_secret_value())

@@ -32,6 +32,8 @@ def test_missing_setting_is_named(monkeypatch, capsys, name):
     [
         ("DATABASE_URL", "mysql://user:hunter2@localhost/raseed"),
         ("DATABASE_URL", "postgresql://user:hunter2%zz@localhost/raseed"),
+        ("DATABASE_URL", "postgresql://user:p@hunter2@localhost/raseed"),
+        ("DATABASE_URL", "postgresql://user:p/hunter2@localhost/raseed"),
         ("REDIS_URL", "redis://localhost:hunter2"),
         ("SECRET_KEY", "hunter2"),
         ("SMTP_PORT", "hunter2"),
@@ -51,6 +53,19 @@ def test_invalid_setting_is_named_without_its_secret(monkeypatch, capsys, name, 
 
     assert f"Setting {name} is invalid" in message
     assert "hunter2" not in message
+
+
+@pytest.mark.parametrize(
+    "url",
+    [
+        "postgresql://user:p%40ss%2F@localhost:5432/raseed?sslmode=require",
+        "postgres:///raseed?host=/var/postgresql@15",
+    ],
+)
+def test_valid_database_url_is_accepted(monkeypatch, url):
+    monkeypatch.setenv("DATABASE_URL", url)
+
+    assert load_settings(Settings).database_url.get_secret_value() == url
 
 
 def test_env_file_supplies_a_setting(tmp_path):
