@@ -72,6 +72,8 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
         "raseed.main:create_app",
         "--factory",
         "--log-level=warning",
+        // The default of 5 s equals the idle timeout of Node's agent, which then reuses a closing socket.
+        "--timeout-keep-alive=600",
         `--host=${options.apiHost}`,
         `--port=${options.apiPort}`,
       ],
