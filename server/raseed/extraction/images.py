@@ -24,11 +24,11 @@ cv2.setNumThreads(1)
 def decode_image(content: bytes) -> MatLike:
     try:
         with closing(Image.open(BytesIO(content), formats=["JPEG", "PNG"])) as source:
-            reserve_image_memory(*source.size)
+            prepare_decoding(*source.size)
             factor = _get_reduction_factor(source)
             source.draft("L", (max(1, source.width // factor), max(1, source.height // factor)))
             image = _reduce_to_grayscale(source)
-            orientation = source.getexif().get(ExifTags.Base.Orientation)
+            orientation = _get_orientation(source)
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:
         raise UnreadableFileError(f"cannot decode the image: {error}") from error
     if factor > 1:
@@ -37,8 +37,8 @@ def decode_image(content: bytes) -> MatLike:
     return np.asarray(ImageOps.exif_transpose(image))
 
 
-def reserve_image_memory(width: int, height: int) -> None:
-    """Prepare to decode an image of this size, or raise UnreadableFileError if it is too large."""
+def prepare_decoding(width: int, height: int) -> None:
+    """Trim the heap before a large image, or raise UnreadableFileError if it is too large."""
     if width * height > MAX_SOURCE_PIXEL_COUNT:
         raise UnreadableFileError(f"image size {width} x {height} exceeds the pixel limit")
     if width * height > MAX_DECODED_PIXEL_COUNT:
@@ -55,6 +55,14 @@ def resize_image(image: MatLike, width: float, height: float) -> MatLike:
 
 def scale_image(image: MatLike, scale: float) -> MatLike:
     return resize_image(image, image.shape[1] * scale, image.shape[0] * scale)
+
+
+def _get_orientation(image: Image.Image) -> object:
+    """Return None for malformed EXIF data, which leaves the pixels usable."""
+    try:
+        return image.getexif().get(ExifTags.Base.Orientation)
+    except (IndexError, SyntaxError, TypeError, ValueError):
+        return None
 
 
 def _get_reduction_factor(image: Image.Image) -> int:

@@ -10,7 +10,7 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 from cv2.typing import MatLike
 
-from raseed.extraction.images import reserve_image_memory
+from raseed.extraction.images import prepare_decoding
 from raseed.extraction.result import UnreadableFileError
 
 MAX_PAGE_COUNT = 10
@@ -36,7 +36,7 @@ def iterate_pages(document: pdfium.PdfDocument) -> Iterator[pdfium.PdfPage]:
     for page in document:
         with closing(page):
             for image in page.get_objects(filter=[pdfium_c.FPDF_PAGEOBJ_IMAGE]):
-                reserve_image_memory(*image.get_px_size())
+                prepare_decoding(*image.get_px_size())
             yield page
 
 

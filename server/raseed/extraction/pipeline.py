@@ -21,6 +21,7 @@ from raseed.extraction.pdf_text import read_text_lines
 from raseed.extraction.qr_codes import read_qr_payloads
 from raseed.extraction.result import ExtractionResult
 
+IMAGE_SIGNATURES = (b"\xff\xd8\xff", b"\x89PNG")
 PDF_SIGNATURE = b"%PDF-"
 MAX_PDF_SIGNATURE_OFFSET = 1024
 SCANNED_PAGE_PIXEL_COUNT = 8_700_000  # A4 at 300 DPI
@@ -50,7 +51,8 @@ def extract_fields(
 
 
 def read_document(content: bytes) -> DocumentContent:
-    if PDF_SIGNATURE in content[:MAX_PDF_SIGNATURE_OFFSET]:
+    header = content[:MAX_PDF_SIGNATURE_OFFSET]
+    if PDF_SIGNATURE in header and not header.startswith(IMAGE_SIGNATURES):
         with open_pdf(content) as document:
             return _read_pdf(document)
     image = decode_image(content)

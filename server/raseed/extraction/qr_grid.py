@@ -102,7 +102,7 @@ def _estimate_frequencies(edges_x: MatLike, edges_y: MatLike) -> list[tuple[int,
 
 
 def _get_peak_heights(edges: MatLike) -> MatLike:
-    """Return how far each of FREQUENCIES stands above its neighbours in the spectrum."""
+    """Return how far each of FREQUENCIES stands above its neighbors in the spectrum."""
     spectrum = np.abs(np.fft.rfft(edges)).sum(axis=(0, 1)) + 1
     background = np.convolve(spectrum, np.full(15, 1 / 15), "same")
     return np.asarray((spectrum - background) / np.sqrt(background))[FREQUENCIES]

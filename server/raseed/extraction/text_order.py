@@ -7,8 +7,11 @@ ARABIC_LETTER_PATTERN = re.compile("[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe
 _LATIN_LETTERS = "A-Za-z\u00c0-\u024f"
 _ALPHANUMERIC = rf"[\d{_LATIN_LETTERS}]"
 _TOKEN = rf"{_ALPHANUMERIC}+(?:[-.,:/_@&'٫٬،]+{_ALPHANUMERIC}+)*[%٪]?"
+_DAY_OF_LATIN_DATE = r"[0-9]{1,2}[- /](?=[A-Za-z]{3,9},?[- /][0-9]{2})"
 # A Latin word keeps the tokens after it in its run; a number among Arabic words stands alone.
-_LEFT_TO_RIGHT_RUN = rf"(?=\d*[{_LATIN_LETTERS}]){_TOKEN}(?:[-.,:&# ]+{_TOKEN})*|{_TOKEN}"
+_LEFT_TO_RIGHT_RUN = (
+    rf"(?:{_DAY_OF_LATIN_DATE})?(?=\d*[{_LATIN_LETTERS}]){_TOKEN}(?:[-.,:&# ]+{_TOKEN})*|{_TOKEN}"
+)
 _SEGMENT_PATTERN = re.compile(rf"{_LEFT_TO_RIGHT_RUN}|.")
 _MIRRORED_BRACKETS = str.maketrans("()[]", ")(][")
 

@@ -48,10 +48,10 @@ def refine_transcript(crop: MatLike, draft: Transcript) -> Transcript:
     if DIGIT_PATTERN.findall(transcript.text) == DIGIT_PATTERN.findall(draft.text):
         return transcript
     # A dropped digit leaves no low probability behind; only the two readings show it.
-    return Transcript([_mark_disputed_digit(character) for character in transcript.characters])
+    return Transcript([_lower_digit_probability(character) for character in transcript.characters])
 
 
-def _mark_disputed_digit(character: Character) -> Character:
+def _lower_digit_probability(character: Character) -> Character:
     if not character.text.isdigit():
         return character
     return replace(character, probability=min(character.probability, DISPUTED_DIGIT_PROBABILITY))
@@ -74,7 +74,7 @@ def _transcribe_variants(crops: list[MatLike], width: int) -> Transcript:
 
 
 def _apply_script_context(frames: FloatArray) -> FloatArray:
-    """Resolve lookalikes (ا ١ 1 I, ٥ 0 O, و ٩ 9) in favour of the script of nearby characters."""
+    """Resolve lookalikes (ا ١ 1 I, ٥ 0 O, و ٩ 9) in favor of the script of nearby characters."""
     membership = _get_script_membership()
     distances = np.abs(np.subtract.outer(np.arange(len(frames)), np.arange(len(frames))))
     context = np.exp(-distances / CONTEXT_FRAME_COUNT) @ frames @ membership

@@ -1,6 +1,8 @@
 """Corrects uncertain Arabic letters with Tesseract, whose errors differ from our recognizer's."""
 
+import logging
 import re
+import subprocess
 from collections.abc import Sequence
 from dataclasses import replace
 from difflib import SequenceMatcher
@@ -10,6 +12,8 @@ from cv2.typing import MatLike
 from raseed.extraction.ocr.ctc import Character, Transcript
 from raseed.extraction.ocr.spans import find_spans
 from raseed.extraction.ocr.tesseract import Word, read_words
+
+logger = logging.getLogger(__name__)
 
 ARABIC_SPAN_PATTERN = re.compile("[ء-ي][ء-ي ]{2,}[ء-ي]")
 NON_LETTER_PATTERN = re.compile("[^ء-غف-ي]")
@@ -29,7 +33,11 @@ def correct_arabic_words(
         for span in find_spans(crop, transcript, ARABIC_SPAN_PATTERN)
         if _get_min_probability(span.transcript.characters) < MIN_CERTAIN_PROBABILITY
     ][:MAX_SPAN_COUNT]
-    words_by_span = read_words([span.crop for _, span in uncertain_spans])
+    try:
+        words_by_span = read_words([span.crop for _, span in uncertain_spans])
+    except subprocess.SubprocessError:
+        logger.exception("Tesseract failed; %d spans stay uncorrected", len(uncertain_spans))
+        return list(transcripts)
     lines = [list(transcript.characters) for transcript in transcripts]
     for (line_index, span), words in zip(uncertain_spans, words_by_span, strict=True):
         lines[line_index][span.indexes] = merge_words(span.transcript, words).characters
@@ -44,8 +52,8 @@ def merge_words(transcript: Transcript, words: Sequence[Word]) -> Transcript:
     merged_characters = []
     matcher = SequenceMatcher(None, transcript.text, alternative.text)
     for operation, start, end, alternative_start, alternative_end in matcher.get_opcodes():
-        original = _get_range_or_neighbours(transcript, start, end)
-        replacement = _get_range_or_neighbours(alternative, alternative_start, alternative_end)
+        original = _get_range_or_neighbors(transcript, start, end)
+        replacement = _get_range_or_neighbors(alternative, alternative_start, alternative_end)
         # Tesseract reads a table border beside the text as an alef.
         is_border = operation == "insert" and start in (0, len(transcript.characters))
         is_better = _get_min_probability(replacement) > _get_min_probability(original)
@@ -69,7 +77,7 @@ def _convert_words(words: Sequence[Word]) -> Transcript:
     return Transcript(characters[1:][::-1])
 
 
-def _get_range_or_neighbours(transcript: Transcript, start: int, end: int) -> list[Character]:
+def _get_range_or_neighbors(transcript: Transcript, start: int, end: int) -> list[Character]:
     return transcript.characters[start:end] or transcript.characters[max(0, start - 1) : start + 1]
 
 

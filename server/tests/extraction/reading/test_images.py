@@ -66,8 +66,13 @@ def test_applies_exif_orientation(orientation, stored_transpose):
     assert_decodes_to(encode_image(RECEIPT.transpose(stored_transpose), "JPEG", exif=exif), RECEIPT)
 
 
-def test_corrupt_exif_leaves_the_photo_readable():
-    assert_decodes_to(encode_image(RECEIPT, "JPEG", exif=b"Exif\0\0not a TIFF header"), RECEIPT)
+@pytest.mark.parametrize(
+    "tiff",
+    [b"not a TIFF header", bytes.fromhex("49492a00 08000000 0100 1201 0300 00000000 00000000")],
+    ids=["no header", "orientation without a value"],
+)
+def test_corrupt_exif_leaves_the_photo_readable(tiff):
+    assert_decodes_to(encode_image(RECEIPT, "JPEG", exif=b"Exif\0\0" + tiff), RECEIPT)
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG"])

@@ -53,6 +53,12 @@ def test_photo_stored_sideways_with_exif_has_the_fields_of_the_upright_photo():
     assert extract_core_fields(content) == ENGLISH_FIELDS
 
 
+def test_jpeg_with_a_pdf_signature_in_its_comment_is_an_image():
+    content = encode_image(draw_receipt(), "JPEG", comment="%PDF-1.7")
+
+    assert extract_core_fields(content) == ENGLISH_FIELDS
+
+
 def test_einvoice_code_is_chosen_over_a_url_code():
     page = Image.new("L", (900, 500), "white")
     page.paste(draw_qr_code("https://example.com/feedback"), (20, 20))

@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from raseed.extraction.ocr.arabic_correction import merge_words
+from raseed.extraction.ocr.arabic_correction import correct_arabic_words, merge_words
 from raseed.extraction.ocr.ctc import Character, Transcript, decode_frames
 from raseed.extraction.ocr.tesseract import Word, read_words
 from tests.extraction.reading.documents import ARABIC_ROWS, ROW_HEIGHT, draw_receipt
@@ -38,6 +38,13 @@ def test_merge_keeps_the_more_probable_letters(text, probability, words, expecte
     merged_transcript = merge_words(create_transcript(text[::-1], probability), words)
 
     assert merged_transcript.text[::-1] == expected
+
+
+def test_tesseract_failure_leaves_the_transcripts_unchanged(monkeypatch):
+    monkeypatch.setattr("raseed.extraction.ocr.tesseract.COMMAND", ["false"])
+    transcripts = [create_transcript("ةروتاف", 0.5)]
+
+    assert correct_arabic_words([np.zeros((32, 96), np.uint8)], transcripts) == transcripts
 
 
 def test_tesseract_words_stay_with_their_crop():
