@@ -13,9 +13,15 @@ async function runSql(statement: string): Promise<string> {
     ]);
     return stdout.trim();
   } catch (error) {
-    const [reason] = (error as { stderr: string }).stderr.split("\n");
+    const { code, stderr } = error as { code: unknown; stderr: string };
+    if (code === "ENOENT") {
+      throw new SetupError(
+        "psql was not found: install PostgreSQL's client (Debian: postgresql-client).",
+      );
+    }
+    const [reason] = stderr.split("\n");
     throw new SetupError(
-      `PostgreSQL is not usable (${reason || "psql was not found"}): install and start it, and set DATABASE_URL=postgresql://USER:PASSWORD@localhost/postgres to a role with CREATEDB.`,
+      `PostgreSQL is not usable (${reason}): check that it is running, and set DATABASE_URL=postgresql://USER:PASSWORD@localhost/postgres to a role with CREATEDB.`,
     );
   }
 }
