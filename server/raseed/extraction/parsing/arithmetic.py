@@ -24,9 +24,14 @@ MAX_VALUES_PER_ROLE = 8
 
 
 class Arithmetic:
-    def __init__(self, amounts: PrintedAmounts) -> None:
+    """Tests candidate totals and taxes against the other printed amounts.
+
+    `bases` are the labelled subtotals and totals, to which tax and `adjustments` may be added.
+    """
+
+    def __init__(self, amounts: PrintedAmounts, *, may_be_saudi: bool) -> None:
         self.amounts = amounts
-        self.tax_rates = amounts.tax_rates | {SAUDI_TAX_RATE}
+        self.tax_rates = amounts.tax_rates | ({SAUDI_TAX_RATE} if may_be_saudi else set())
         self.labelled_taxes = self.get_last_values(*TAX_ROLES)
         self.tax_sums = self._sum_adjacent_rows(Role.TAX)
         self.bases = self.get_last_values(*SUBTOTAL_ROLES) | self.get_last_values(*TOTAL_ROLES)

@@ -17,6 +17,7 @@ WEIGHTS = {
     "repeated": 0.5,
     "beside_price": 2.0,
     "country": 4.2,
+    "label": 3.0,
 }
 OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")
 DEFAULT_EXPONENT = 2
@@ -31,13 +32,14 @@ CODE_BY_SYMBOL = {
 SYMBOL_PATTERN = re.compile(
     rf"(?<![^\W\d])(?<!\.)(?:{'|'.join(map(re.escape, CODE_BY_SYMBOL))})(?!\.?[^\W\d])"
 )
+LABELLED_SYMBOL_PATTERN = re.compile(rf"(?:currency|العمله)[: ]+({SYMBOL_PATTERN.pattern})")
 PRICE_SYMBOL_PATTERN = re.compile(
     rf"({SYMBOL_PATTERN.pattern})\W{{0,2}}[0-9]+[.,][0-9]"
     rf"|[.,][0-9]{{2,3}} ?({SYMBOL_PATTERN.pattern})"
 )
 
 
-def find_currency(layout: Layout, stated_tax_no: str | None) -> FieldValue[str] | None:
+def find_currency(layout: Layout, vendor_tax_no: FieldValue[str] | None) -> FieldValue[str] | None:
     """Return None when unsure: another currency than the advance's empties the amounts."""
     text = fold_text(layout.text)
     counts = Counter(CODE_BY_SYMBOL[symbol] for symbol in SYMBOL_PATTERN.findall(text))
@@ -50,7 +52,9 @@ def find_currency(layout: Layout, stated_tax_no: str | None) -> FieldValue[str] 
             repeated=count > 1,
             beside_price=code in price_codes,
         )
-    if SAUDI_TAX_NO_PATTERN.search(stated_tax_no or layout.text):
+    if match := LABELLED_SYMBOL_PATTERN.search(text):
+        evidence_by_code[CODE_BY_SYMBOL[match[1]]].add("label")
+    if vendor_tax_no and SAUDI_TAX_NO_PATTERN.fullmatch(vendor_tax_no.value):
         evidence_by_code["SAR"].add("country")
     elif counts.keys().isdisjoint(OTHER_DOLLAR_CODES) and (
         "$" in layout.text or is_from_united_states(layout)

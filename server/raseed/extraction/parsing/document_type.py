@@ -4,7 +4,8 @@ from datetime import date
 from decimal import Decimal
 
 from raseed.extraction.parsing.amounts import PrintedAmounts
-from raseed.extraction.parsing.layout import Layout
+from raseed.extraction.parsing.layout import Cell, Layout
+from raseed.extraction.parsing.numbers import find_amounts
 from raseed.extraction.parsing.roles import PAYMENT_ROLES, SUBTOTAL_ROLES, TAX_ROLES, TOTAL_ROLES
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, sum_weights
 from raseed.extraction.parsing.text import has_arabic_letters
@@ -29,7 +30,7 @@ CREDIT_NOTE_TITLES = load_phrases("document", "credit_note_title")
 OTHER_TITLES = load_phrases("document", "other_title")
 DOCUMENT_TITLES = load_phrases("document", "invoice_title", "credit_note_title", "other_title")
 OTHER_WORDING = load_phrases("document", "other_wording")
-TITLE_QUALIFIERS = load_phrases("document", "title_qualifier")
+TITLE_QUALIFIERS = load_phrases("document", "title_qualifier", "invoice_title")
 INVOICE_NO_LABELS = load_phrases("identifiers", "invoice_no")
 TAX_NO_LABELS = load_phrases("identifiers", "tax_no")
 TITLE_ROW_COUNT = 15
@@ -41,6 +42,7 @@ def is_invoice(
     total: FieldValue[Decimal] | None,
     invoice_date: FieldValue[date] | None,
 ) -> bool:
+    has_other_title = _has_title(layout, OTHER_TITLES)
     has_title = any(
         is_invoice_title(cell.key) or INVOICE_NO_LABELS.is_prefix_of(cell.key)
         for cell in layout.cells
@@ -56,7 +58,7 @@ def is_invoice(
         subtotal=not roles.isdisjoint(SUBTOTAL_ROLES),
         tax=not roles.isdisjoint(TAX_ROLES),
         payment=bool(amounts.filter_by_role(*PAYMENT_ROLES)),
-        other_title=not has_title and _has_title(layout, OTHER_TITLES),
+        other_title=has_other_title and not has_title,
         other_wording=not has_title and OTHER_WORDING.occurs_in(layout.key),
     )
     return sum_weights(evidence, WEIGHTS) >= MIN_INVOICE_SCORE
@@ -66,9 +68,9 @@ def is_credit_note(
     layout: Layout, amounts: PrintedAmounts, total: FieldValue[Decimal] | None
 ) -> bool:
     """A refund has a negative total and negative parts; a lone negative amount is a payment."""
-    negative_values = {item.value for item in amounts.items if item.is_negative and item.is_price}
+    negative_values = [item.value for item in amounts.items if item.is_negative and item.is_price]
     positive_values = {item.value for item in amounts.items if not item.is_negative}
-    has_negative_total = total is not None and total.value in negative_values - positive_values
+    has_negative_total = total is not None and total.value in set(negative_values) - positive_values
     is_refund = has_negative_total and len(negative_values) > 1
     return is_refund or _has_title(layout, CREDIT_NOTE_TITLES)
 
@@ -78,7 +80,13 @@ def is_invoice_title(key: str) -> bool:
 
 
 def _has_title(layout: Layout, titles: PhraseSet) -> bool:
-    return any(_is_title(cell.key, titles) for row in layout.rows[:TITLE_ROW_COUNT] for cell in row)
+    """A row with a price is no title: "Refund 4.00" may be the change."""
+    rows = (row for row in layout.rows[:TITLE_ROW_COUNT] if not any(map(_has_price, row)))
+    return any(_is_title(cell.key, titles) for row in rows for cell in row)
+
+
+def _has_price(cell: Cell) -> bool:
+    return any(match.has_decimals for match in find_amounts(cell.text))
 
 
 def _is_title(key: str, titles: PhraseSet) -> bool:

@@ -1,31 +1,68 @@
 """Discards what a misconfigured till writes into its QR code or XML."""
 
+import re
 from dataclasses import replace
+from datetime import date
+from decimal import Decimal
 
 from raseed.extraction.einvoice.model import EInvoice
+from raseed.extraction.parsing.amounts import is_plausible_tax
 from raseed.extraction.parsing.currency import EXPONENT_BY_CODE
+from raseed.extraction.parsing.dates import GREGORIAN_YEARS
+from raseed.extraction.parsing.invoice_date import is_in_future
+from raseed.extraction.parsing.numbers import MAX_AMOUNT
 from raseed.extraction.parsing.text import count_digits, count_letters
 from raseed.extraction.parsing.vendor_name import is_company_name
 from raseed.extraction.parsing.vendor_tax_no import DIGIT_COUNTS, normalize_tax_no
+from raseed.extraction.parsing.vocabulary.files import load_vocabulary
 
 MIN_NAME_LETTER_COUNT = 2
+PLACEHOLDER_NAMES = load_vocabulary("vendors")["placeholder"]
+ARABIC_MOJIBAKE_PATTERN = re.compile("(?:[ØÙ].{0,2}){3}")
 
 
 def remove_invalid_values(
     einvoice: EInvoice, company_tax_no: str | None, company_name: str | None
 ) -> EInvoice:
     """Remove placeholders and the buyer's details. A negative total marks a credit note."""
-    name = einvoice.vendor_name or ""
-    is_name_valid = count_letters(name) >= MIN_NAME_LETTER_COUNT
-    tax_no = normalize_tax_no(einvoice.vendor_tax_no or "")
-    is_tax_no_valid = count_digits(tax_no) in DIGIT_COUNTS
-    is_company_tax_no = tax_no == normalize_tax_no(company_tax_no or "")
+    total, tax = _validate_amounts(einvoice.total, einvoice.tax)
     return replace(
         einvoice,
-        vendor_name=name if is_name_valid and not is_company_name(name, company_name) else None,
-        vendor_tax_no=tax_no if is_tax_no_valid and not is_company_tax_no else None,
-        total=abs(einvoice.total) if einvoice.total else None,
-        tax=abs(einvoice.tax) if einvoice.total and einvoice.tax is not None else None,
+        vendor_name=_validate_name(einvoice.vendor_name or "", company_name),
+        vendor_tax_no=_validate_tax_no(einvoice.vendor_tax_no or "", company_tax_no or ""),
+        invoice_date=_validate_date(einvoice.invoice_date),
+        total=total,
+        tax=tax,
         currency=einvoice.currency if einvoice.currency in EXPONENT_BY_CODE else None,
         is_credit_note=einvoice.is_credit_note or (einvoice.total or 0) < 0,
     )
+
+
+def _validate_name(name: str, company_name: str | None) -> str | None:
+    is_invalid = (
+        count_letters(name) < MIN_NAME_LETTER_COUNT
+        or name.casefold() in PLACEHOLDER_NAMES
+        or ARABIC_MOJIBAKE_PATTERN.search(name)
+        or is_company_name(name, company_name)
+    )
+    return None if is_invalid else name
+
+
+def _validate_tax_no(text: str, company_tax_no: str) -> str | None:
+    tax_no = normalize_tax_no(text)
+    is_valid = count_digits(tax_no) in DIGIT_COUNTS and tax_no != normalize_tax_no(company_tax_no)
+    return tax_no if is_valid else None
+
+
+def _validate_date(value: date | None) -> date | None:
+    return value if value and value.year in GREGORIAN_YEARS and not is_in_future(value) else None
+
+
+def _validate_amounts(
+    total: Decimal | None, tax: Decimal | None
+) -> tuple[Decimal | None, Decimal | None]:
+    if not total or abs(total) >= MAX_AMOUNT or abs(tax or 0) > abs(total):
+        return None, None
+    if tax is None or not is_plausible_tax(abs(total), abs(tax)):
+        return abs(total), None
+    return abs(total), abs(tax)

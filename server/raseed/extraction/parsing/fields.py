@@ -45,9 +45,11 @@ def parse_fields(
     # The XML is the legal invoice, and the page only a rendering of it.
     has_core_fields = all((stated.vendor_name, stated.invoice_date, stated.total))
     layout = Layout([] if stated.source == "xml" and has_core_fields else lines)
-    currency = merge_value(stated.currency, find_currency(layout, stated.vendor_tax_no))
+    vendor_tax_no = merge_value(stated.vendor_tax_no, find_vendor_tax_no(layout, company_tax_no))
+    currency = merge_value(stated.currency, find_currency(layout, vendor_tax_no))
     amounts = PrintedAmounts(layout, get_exponent(currency))
-    total, tax = _find_total_and_tax(Arithmetic(amounts), stated, is_text_exact)
+    arithmetic = Arithmetic(amounts, may_be_saudi=currency is None or currency.value == "SAR")
+    total, tax = _find_total_and_tax(arithmetic, stated, is_text_exact)
     is_american = (currency is None or currency.value == "USD") and is_from_united_states(layout)
     printed_date = find_invoice_date(layout, stated.possible_dates, is_american)
     if einvoice is None and not is_invoice(layout, amounts, total, printed_date):
@@ -57,7 +59,7 @@ def parse_fields(
         vendor_name=merge_value(
             stated.vendor_name, find_vendor_name(layout, company_tax_no, company_name)
         ),
-        vendor_tax_no=merge_value(stated.vendor_tax_no, find_vendor_tax_no(layout, company_tax_no)),
+        vendor_tax_no=vendor_tax_no,
         invoice_no=merge_value(stated.invoice_no, find_invoice_no(layout)),
         invoice_date=merge_date(stated, printed_date, is_text_exact),
         tax=tax,

@@ -37,7 +37,7 @@ class _Occurrence:
 
 
 def find_invoice_date(
-    layout: Layout, stated_dates: Collection[date], is_from_united_states: bool
+    layout: Layout, stated_dates: Collection[date], is_american: bool
 ) -> FieldValue[date] | None:
     """`stated_dates`, from a QR code, count as evidence for the same printed date."""
     occurrences = [
@@ -46,7 +46,8 @@ def find_invoice_date(
         for match in find_dates(cell.text)
     ]
     matches = [item.match for item in occurrences]
-    is_month_first = _is_month_first(matches, stated_dates, is_from_united_states)
+    certain_dates = {match.day_first for match in matches if match.day_first == match.month_first}
+    is_month_first = _is_month_first(matches, {*stated_dates, *certain_dates}, is_american)
     occurrences_by_date: dict[date, list[_Occurrence]] = defaultdict(list)
     for item in occurrences:
         if item.label != "other_date" and not item.match.is_in_range:
@@ -61,9 +62,13 @@ def find_invoice_date(
             einvoice=value in stated_dates,
             first=not evidence_by_date,
             conflicting_hijri=has_gregorian_date and "gregorian" not in evidence,
-            in_future=value > datetime.now(UTC).date() + MAX_POSTDATING,
+            in_future=is_in_future(value),
         )
     return select_candidate(evidence_by_date, WEIGHTS)
+
+
+def is_in_future(value: date) -> bool:
+    return value > datetime.now(UTC).date() + MAX_POSTDATING
 
 
 def _find_label(layout: Layout, cell: Cell, match: DateMatch) -> str | None:
@@ -87,12 +92,14 @@ def _collect_evidence(layout: Layout, occurrences: list[_Occurrence]) -> set[str
 
 
 def _is_month_first(
-    matches: list[DateMatch], stated_dates: Collection[date], is_from_united_states: bool
+    matches: list[DateMatch], certain_dates: Collection[date], is_american: bool
 ) -> bool:
     """Day first, unless another date, the QR code or the country shows otherwise."""
     ambiguous_matches = [match for match in matches if match.day_first != match.month_first]
     if not ambiguous_matches or any(match.proves_day_first for match in matches):
         return False
-    if stated_dates and not any(match.day_first in stated_dates for match in ambiguous_matches):
-        return any(match.month_first in stated_dates for match in ambiguous_matches)
-    return any(match.proves_month_first for match in matches) or is_from_united_states
+    if any(match.day_first in certain_dates for match in ambiguous_matches):
+        return False
+    if any(match.month_first in certain_dates for match in ambiguous_matches):
+        return True
+    return any(match.proves_month_first for match in matches) or is_american

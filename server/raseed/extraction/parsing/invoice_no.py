@@ -23,11 +23,11 @@ WEIGHTS = {
     "short": -1.0,
     "unreliable_text": -2.0,
 }
-LABEL_LISTS = ("invoice_no", "other_no", "transaction_no")
+LABEL_LISTS = ("referenced_invoice_no", "invoice_no", "other_no", "transaction_no")
 NUMBER_LABELS = load_phrases("identifiers", "number")
 # Letters before the first digit are uppercase, which separates "No12" and "Invoice12" from "A12".
 TOKEN_PATTERN = re.compile(
-    r"(?:\b(?!NO\.?[0-9])[A-Z][A-Z/_-]{0,11}\.?)?[0-9](?:[-/_.,:]?[A-Za-z0-9])*%?"
+    r"(?:\b(?i:inv)[-/]|\b(?!NO\.?[0-9])[A-Z][A-Z/_-]{0,11}\.?)?[0-9](?:[-/_.,:]?[A-Za-z0-9])*%?"
 )
 AMOUNT_OR_TIME_PATTERN = re.compile(r"[0-9,.]+[.,][0-9]{1,2}|.*[:%].*")
 INVOICE_PREFIX_PATTERN = re.compile(r"S?INV")

@@ -16,7 +16,6 @@ STATED_CONFIDENCE = 0.97
 CONFIRMED_CONFIDENCE = 0.99
 MISMATCH_CONFIDENCE = 0.5
 MAX_MISREAD_DATE_DIGIT_COUNT = 1
-CERTAIN_DATE_EVIDENCE = frozenset({"issue_label", "gregorian"})
 MISMATCH_EVIDENCE = "contradicts_qr_code"
 
 
@@ -56,7 +55,9 @@ def merge_date(
         return _confirm_value(printed.value)
     distance = Hamming.distance(str(stated), str(printed.value))
     may_be_misread = not is_text_exact and distance <= MAX_MISREAD_DATE_DIGIT_COUNT
-    if CERTAIN_DATE_EVIDENCE.issubset(printed.evidence) and not may_be_misread:
+    # OCR may lose the word that made a plain "date" a delivery date.
+    required_evidence = {"gregorian", "label" if is_text_exact else "issue_label"}
+    if required_evidence.issubset(printed.evidence) and not may_be_misread:
         return _mark_mismatch(printed)
     return merge_value(stated, printed)
 

@@ -22,6 +22,7 @@ TIME_PATTERN = re.compile(r"(?<![0-9.,])[0-2]?[0-9]:[0-5][0-9](?::[0-5][0-9])?(?
 DATE_OR_TIME_PATTERN = re.compile(
     rf"[0-9]{{1,4}}([-/.])[0-9]{{1,2}}\1[0-9]{{2,4}}|{TIME_PATTERN.pattern}"
 )
+MINUS_PATTERN = re.compile(r"(?<!-)-(?:[$€£]|[A-Z]{2,3} ?)?$")
 SPLIT_DECIMALS_PATTERN = re.compile(r"(?<=[0-9])(?: ?([.,]) | ([.,]))(?=[0-9]{2}(?![0-9.,]))")
 SPACE_GROUPED_PATTERN = re.compile(
     r"\D*(?<![a-z])([1-9][0-9]{0,2}(?: [0-9]{3})+)(?:[.,][0-9]{2,3})?\D*"
@@ -68,7 +69,7 @@ def find_amounts(text: str, decimal_separator: str = ".") -> list[AmountMatch]:
         value = Decimal(f"0{re.sub('[^0-9]', '', integer)}.{decimals}")
         text_before, text_after = gaps[index], gaps[index + 1]
         if value < MAX_AMOUNT:
-            is_negative = _has_minus_sign(text_before, text_after)
+            is_negative = _is_negative(text_before, text_after)
             signed_value = -value if is_negative else value
             matches.append(AmountMatch(signed_value, bool(decimals), text_before, text_after))
     return matches
@@ -100,5 +101,7 @@ def _split_number(token: str, decimal_separator: str) -> tuple[str, str]:
     return (token, "") if is_group else (integer, decimals)
 
 
-def _has_minus_sign(text_before: str, text_after: str) -> bool:
-    return text_after.strip() == "-" or bool(re.search(r"(?<!-)-[$€£]?$", text_before))
+def _is_negative(text_before: str, text_after: str) -> bool:
+    """Recognize "-5.00", "-SAR 5.00", "5.00-" and "(5.00)"."""
+    is_parenthesized = (text_before, text_after) == ("(", ")")
+    return is_parenthesized or text_after.strip() == "-" or bool(MINUS_PATTERN.search(text_before))

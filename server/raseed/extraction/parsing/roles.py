@@ -19,6 +19,7 @@ class Role(StrEnum):
     TAX_INCLUSIVE = auto()
     TOTAL_TAX = auto()
     GRAND_TOTAL = auto()
+    DISCOUNTED_TOTAL = auto()
     ROUNDING = auto()
     CHANGE = auto()
     DISCOUNT = auto()
@@ -32,7 +33,7 @@ class Role(StrEnum):
     UNLABELLED = auto()
 
 
-TOTAL_ROLES = (Role.GRAND_TOTAL, Role.TOTAL, Role.AMOUNT_DUE)
+TOTAL_ROLES = (Role.GRAND_TOTAL, Role.DISCOUNTED_TOTAL, Role.TOTAL, Role.AMOUNT_DUE)
 SUBTOTAL_ROLES = (Role.NET_TOTAL, Role.SUBTOTAL)
 TAX_ROLES = (Role.TOTAL_TAX, Role.TAX)
 PAYMENT_ROLES = (Role.CASH, Role.PAYMENT)

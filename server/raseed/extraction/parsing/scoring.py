@@ -2,7 +2,7 @@
 
 Each field module names its kinds of evidence and gives them weights. A candidate's score is the
 sum of its weights. Its confidence is the softmax of that score among all candidates and the
-alternative that none is right, so both weak evidence and a strong rival lower it.
+alternative that none is right, so both weak evidence and a strong competitor lower it.
 """
 
 import math
@@ -14,7 +14,7 @@ from raseed.extraction.result import MIN_PREFILL_CONFIDENCE
 
 Value = TypeVar("Value")
 
-# A candidate without a rival needs a score of 2.5 for the prefill confidence of 0.6.
+# A candidate without a competitor needs a score of 2.5 for the prefill confidence of 0.6.
 NO_CANDIDATE_SCORE = 2.0
 MAX_PRINT_CONFIDENCE = 0.98
 ARITHMETIC_EVIDENCE = frozenset({"sum", "cash_minus_change"})

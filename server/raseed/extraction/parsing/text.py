@@ -5,7 +5,7 @@ import unicodedata
 
 TATWEEL = "ـ"  # Only stretches a word.
 CHARACTER_TRANSLATION = str.maketrans(
-    "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬٪−–", "01234567890123456789.,%--", TATWEEL
+    "٠١٢٣٤٥٦٧٨٩۰۱۲۳۴۵۶۷۸۹٫٬،٪−–", "01234567890123456789.,,%--", TATWEEL
 )
 LETTER_FOLDING_TRANSLATION = str.maketrans("ةىیکھı", "هييكهi", "'’")
 WORD_PATTERN = re.compile(r"[ء-ي]+|[^\W\d_ء-ي]+|#")

@@ -84,7 +84,9 @@ class _TotalCandidates:
         has_label = not roles.isdisjoint(TOTAL_ROLES)
         is_integer = bool(occurrences) and not any(item.has_decimals for item in occurrences)
         is_sum = value == self.max_taxed_value or self._is_sum_with_labelled_tax(value)
-        is_adjusted = any(self._leads_to(base, value, {ZERO}) for base in self.arithmetic.bases)
+        is_adjusted = any(
+            self._is_derived_total(base, value, {ZERO}) for base in self.arithmetic.bases
+        )
         return collect_evidence(
             label=has_label,
             grand_total_label=Role.GRAND_TOTAL in roles,
@@ -99,7 +101,7 @@ class _TotalCandidates:
             adjusted=is_adjusted,
             balance=self._is_only_due(value) and not is_sum and not is_adjusted,
             superseded=any(
-                self._leads_to(value, item, {ZERO, *self.taxes}) for item in self.values
+                self._is_derived_total(value, item, {ZERO, *self.taxes}) for item in self.values
             ),
             before_tax=any(self._is_taxed_on_top(value, tax) for tax in self.taxes),
             not_printed=not occurrences,
@@ -131,7 +133,7 @@ class _TotalCandidates:
         return value if value in self.arithmetic.bases or value >= self.max_charge else ZERO
 
     def _compute_expected_totals(self) -> set[Decimal]:
-        """Return subtotal + tax as a rival, if no printed total accounts for the tax."""
+        """Return subtotal + tax as a competitor, if no printed total accounts for the tax."""
         if any(
             self._is_sum_with_labelled_tax(total) or total == self.max_taxed_value
             for total in self.arithmetic.bases
@@ -148,7 +150,7 @@ class _TotalCandidates:
             if is_plausible_tax(total, tax)
         )
 
-    def _leads_to(self, base: Decimal, total: Decimal, taxes: set[Decimal]) -> bool:
+    def _is_derived_total(self, base: Decimal, total: Decimal, taxes: set[Decimal]) -> bool:
         """Whether `total` is `base` after tax, adjustments or rounding, and is printed below it."""
         is_rounded = 0 < abs(total - base) < CASH_ROUNDING_UNIT and total % CASH_ROUNDING_UNIT == 0
         is_sum = any(self.arithmetic.is_sum(base, tax, total) for tax in taxes)

@@ -13,7 +13,6 @@ from raseed.extraction.parsing.letterhead import (
 )
 from raseed.extraction.parsing.names import (
     GENERIC_WORDS,
-    LEGAL_FORMS,
     PREFIX_PATTERN,
     Name,
     find_names,
@@ -59,8 +58,8 @@ BUSINESS_TYPES = load_phrases("vendors", "business_type")
 SALESPERSON_LABELS = load_phrases("document", "salesperson")
 FOOTER_ROW_COUNT = 6
 MIN_NUMBER_DIGIT_COUNT = 5
-MIN_RIVAL_SCORE = 2.4
-MAX_RIVAL_SIMILARITY = 70
+MIN_COMPETITOR_SCORE = 2.4
+MAX_COMPETITOR_SIMILARITY = 70
 MIN_SAME_NAME_SIMILARITY = 87
 MIN_COMPARABLE_LENGTH = 3
 
@@ -79,17 +78,19 @@ def find_vendor_name(
 
     scores = {name: sum_weights(evidence, WEIGHTS) for name, evidence in evidence_by_name.items()}
     best_name = max(names, key=scores.__getitem__)
-    rivals = [
-        name for name in names if scores[name] >= MIN_RIVAL_SCORE and _is_rival(name, best_name)
+    competitors = [
+        name
+        for name in names
+        if scores[name] >= MIN_COMPETITOR_SCORE and _is_competitor(name, best_name)
     ]
     return select_candidate(
-        {name.text: evidence_by_name[name] for name in (*rivals, best_name)}, WEIGHTS
+        {name.text: evidence_by_name[name] for name in (*competitors, best_name)}, WEIGHTS
     )
 
 
 def is_company_name(text: str, company_name: str | None) -> bool:
-    key = LEGAL_FORMS.remove_from(build_key(text))
-    company_key = LEGAL_FORMS.remove_from(build_key(company_name or ""))
+    key = GENERIC_WORDS.remove_from(build_key(text))
+    company_key = GENERIC_WORDS.remove_from(build_key(company_name or ""))
     return bool(company_key) and fuzz.ratio(key, company_key) >= MIN_SAME_NAME_SIMILARITY
 
 
@@ -191,12 +192,12 @@ def _get_distinctive_part(name: Name) -> str:
     return GENERIC_WORDS.remove_from(name.key).replace(" ", "")
 
 
-def _is_rival(name: Name, best_name: Name) -> bool:
-    """A shorter or longer form of the name is no rival, nor is its translation."""
+def _is_competitor(name: Name, best_name: Name) -> bool:
+    """A shorter or longer form of the name is no competitor, nor is its translation."""
     if has_arabic_letters(name.text) != has_arabic_letters(best_name.text):
         return False
     first, second = _get_distinctive_part(name), _get_distinctive_part(best_name)
     return (
-        fuzz.ratio(first, second) <= MAX_RIVAL_SIMILARITY
+        fuzz.ratio(first, second) <= MAX_COMPETITOR_SIMILARITY
         and fuzz.partial_ratio(first, second) < MIN_SAME_NAME_SIMILARITY
     )

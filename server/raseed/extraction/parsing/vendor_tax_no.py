@@ -30,7 +30,8 @@ TAX_NO_PATTERN = re.compile(
     rf"(?:\b(?:{COUNTRY_PREFIXES})[ -]?)?"
     r"(?:[0-9]{2,4}(?:[ ./-][0-9]{2,7})+|[0-9][0-9A-Z]+)\b"
 )
-MISREAD_SAUDI_PATTERN = re.compile(r"3[0-9]{9,16}|[0-9]{7,13}0003")
+# Valid Emirati and Bahraini numbers have 15 digits, start with 1 and 2, and may end in 0003.
+MISREAD_SAUDI_PATTERN = re.compile(r"3[0-9]{9,16}|(?![12][0-9]{14}$)[0-9]{7,13}0003")
 DIGIT_COUNTS = range(7, 18)
 MAX_MISREAD_DIGIT_COUNT = 2
 

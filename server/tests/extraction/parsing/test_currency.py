@@ -21,3 +21,9 @@ from tests.extraction.parsing.documents import HEADER_ROWS, parse_rows
 )
 def test_reads_currency(rows, expected_currency):
     assert parse_rows(HEADER_ROWS + rows).currency == expected_currency
+
+
+def test_company_tax_no_does_not_make_a_foreign_invoice_saudi():
+    rows = [*HEADER_ROWS, "VAT No 301234567800003", "Total | $46.00"]
+
+    assert parse_rows(rows, company_tax_no="301234567800003").currency == "USD"

@@ -8,6 +8,7 @@ OTHER_DOCUMENTS = {
     "menu": ["Marigold Grill", "Lentil soup | 12.00", "Mixed grill | 48.00"],
     "letter": ["4 March 2026", "We will pay the fee of 250.00 when the work is complete."],
     "quotation": ["Juniper Tools Ltd", "Quotation", "Date: 04/03/2026", *TOTAL_ROWS],
+    "pro forma invoice": ["Juniper Tools Ltd", "Proforma Invoice", *TOTAL_ROWS],
     "Arabic quotation": ["مؤسسة الغدير", "عرض سعر", *TOTAL_ROWS],
     "bank statement": ["04/03/2026", "Opening balance | 900.00", "Card payment | 46.00"],
     "business card": ["Dana Reyes", "Juniper Tools Ltd", "VAT No 301234567800003"],
@@ -24,7 +25,16 @@ def test_invoice_that_cites_a_purchase_order_is_an_invoice():
     assert parse_rows(["Tax Invoice", "Purchase Order | 7731", *TOTAL_ROWS]).total == "46.00"
 
 
-@pytest.mark.parametrize("title", ["Credit Note", "إشعار دائن", "Tax Credit Note إشعار دائن"])
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Credit Note No: CN-77",
+        "Tax Invoice - Credit Note",
+        "REFUND",
+        "إشعار دائن",
+        "Tax Credit Note إشعار دائن",
+    ],
+)
 def test_credit_note_title_adds_a_warning(title):
     assert parse_rows([title, *TOTAL_ROWS]).warnings == ["credit_note"]
 

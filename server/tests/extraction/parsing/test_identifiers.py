@@ -25,6 +25,7 @@ TAX_NO_CASES = {
     "missing digit": (["VAT No: 30123456780003"], None),
     "after a registration": (["CR 1010203040 TRN 100200300400506"], "100200300400506"),
     "grouped with a prefix": (["VAT Reg No: GB 111 2223 33"], "GB111222333"),
+    "Emirati": (["TRN: 100123456700003"], "100123456700003"),
     "Indian": (["GSTIN: 29ABCDE1234F1Z5"], "29ABCDE1234F1Z5"),
     "large tax amount": (["VAT | 125000.50"], None),
 }

@@ -7,6 +7,7 @@ CASES = {
     "order from another date": ["Date: 03/04/2026", "Due date: 03/19/2026"],
     "order from a US address": ["Dayton, OH 45402", "03/04/26 7:15 PM"],
     "dollars outside the US": ["Tax Invoice", "ABN 11 222 333 444", "04/03/26", "Tea | $4.00"],
+    "order from the Hijri date": ["Date: 03/04/2026", "1447/09/15"],
     "due date first": ["Due date | 2026-04-03", "Invoice date | 2026-03-04"],
     "headings above": ["Delivery Date | Issue Date", "01/03/2026 | 04/03/2026"],
     "billing period": ["01/02/2026 - 28/02/2026", "4 March 2026"],

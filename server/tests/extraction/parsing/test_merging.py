@@ -42,7 +42,7 @@ def test_contradicted_total_is_not_prefilled():
     assert read_prefilled_value(OTHER_TOTAL_ROWS, "total", einvoice=EINVOICE) is None
 
 
-def test_xml_wins_over_the_print():
+def test_xml_takes_precedence_over_the_print():
     result = parse_rows(OTHER_TOTAL_ROWS, replace(EINVOICE, source="xml"), source="text")
 
     assert (result.total, result.warnings) == ("46.00", [])
@@ -68,14 +68,14 @@ def test_print_selects_the_alternative_date():
     assert parse_rows(["Date: 05/03/2026"], einvoice).invoice_date == date(2026, 3, 5)
 
 
-def test_qr_code_settles_the_order_of_day_and_month():
+def test_qr_code_determines_the_order_of_day_and_month():
     result = parse_rows(["Date: 03/04/2026"], EINVOICE)
 
     assert (result.invoice_date, result.warnings) == (date(2026, 3, 4), [])
 
 
-@pytest.mark.parametrize("stated_name", ["????", "Orchid Works Co."])
-def test_placeholder_or_buyer_in_the_qr_code_gives_way_to_the_print(stated_name):
+@pytest.mark.parametrize("stated_name", ["????", "null", "Ø´Ø±Ø©", "Orchid Works Co."])
+def test_placeholder_or_buyer_in_the_qr_code_is_replaced_by_the_print(stated_name):
     einvoice = replace(EINVOICE, vendor_name=stated_name)
 
     result = parse_rows(["Juniper Tools Ltd"], einvoice, company_name="Orchid Works")

@@ -45,6 +45,7 @@ def _list_phrases(*vocabulary_names: str) -> list[list[str]]:
     return [split_words(phrase) for phrases in lists for phrase in phrases]
 
 
+VALID_WORDS = {word for words in _list_phrases("spelling") for word in words}
 LATIN_WORDS = [
     word
     for name, min_length in MIN_LATIN_LENGTH_BY_VOCABULARY.items()
@@ -68,6 +69,8 @@ SHAPES_BY_ARABIC_PAIR = {
 
 @lru_cache(maxsize=CACHE_SIZE)
 def _correct_word(word: str) -> str:
+    if remove_article(word) in VALID_WORDS:
+        return word
     if not has_arabic_letters(word):
         match = process.extractOne(word, LATIN_WORDS, scorer=Levenshtein.distance, score_cutoff=1)
         return match[0] if match else word
