@@ -5,5 +5,5 @@ import { runCommand } from "../stack/run-command";
 runCommand(async () => {
   await checkPrerequisites();
   await resetDevelopmentData();
-  console.log("The seed data is restored. The app asks for a new sign-in.");
+  console.log("The seed data is restored. Reload the app and sign in again.");
 });

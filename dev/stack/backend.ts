@@ -97,7 +97,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
     ],
     directory: SERVER_DIRECTORY,
     environment,
-    ignoredOutput: CELERY_ROOT_WARNING,
+    ignoredOutputPatterns: [CELERY_ROOT_WARNING],
   });
   let api = await startApi();
 

@@ -8,8 +8,14 @@ export const EXPO_ENVIRONMENT = {
   EXPO_UNSTABLE_HEADLESS: "1",
 };
 
-const ROUTINE_OUTPUT =
-  /^(Starting |Waiting on |Logs for |Networking has |Skipping |Using |env: )|^(Web|iOS|Android) |^\s*(LOG|INFO) |cache is empty/;
+const ROUTINE_OUTPUT_PATTERNS = [
+  /^(Starting|Waiting on|Logs for|Networking has|Skipping|Using|env:) /,
+  /^(Web|iOS|Android) |^\s*(LOG|INFO) |cache is empty/,
+  // The later lines of react-native-web's start-up message.
+  /"rootTag"|^Development-level warnings|^Performance optimizations/,
+  // With EXPO_OFFLINE, the manifest has no URL for the icon on Expo Go's loading screen.
+  /Unable to resolve manifest assets.*aborted/,
+];
 
 type MetroOptions = {
   name: string;
@@ -36,7 +42,7 @@ export async function startMetro({
       EXPO_PUBLIC_API_URL: `http://${hostname}:${apiPort}`,
       REACT_NATIVE_PACKAGER_HOSTNAME: hostname,
     },
-    ignoredOutput: ROUTINE_OUTPUT,
+    ignoredOutputPatterns: ROUTINE_OUTPUT_PATTERNS,
   });
   await metro.waitForUrl(`http://localhost:${port}/status`);
 }

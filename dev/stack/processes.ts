@@ -24,12 +24,12 @@ type ProcessOptions = {
   directory: string;
   environment?: Record<string, string>;
   /** Output lines that match are not printed. */
-  ignoredOutput?: RegExp;
+  ignoredOutputPatterns?: RegExp[];
 };
 
 /** Starts a process in its own group, which is killed when this Node process exits. */
 export function startProcess(options: ProcessOptions): BackgroundProcess {
-  const { name, ignoredOutput } = options;
+  const { name, ignoredOutputPatterns = [] } = options;
   const child = spawn(options.executable, options.args, {
     cwd: options.directory,
     env: { ...process.env, ...options.environment },
@@ -38,7 +38,10 @@ export function startProcess(options: ProcessOptions): BackgroundProcess {
   });
   for (const input of [child.stdout, child.stderr]) {
     createInterface({ input }).on("line", (line) => {
-      if (line.trim() && !ignoredOutput?.test(line)) {
+      if (
+        line.trim() &&
+        !ignoredOutputPatterns.some((pattern) => pattern.test(line))
+      ) {
         console.log(`[${name}] ${line}`);
       }
     });
