@@ -12,12 +12,16 @@ async function convertToJpeg(photo: Blob): Promise<Blob> {
   // `createImageBitmap` applies the EXIF orientation.
   const bitmap = await createImageBitmap(photo);
   const { width, height } = getDownscaledSize(bitmap);
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext("2d")!;
+  const canvas = Object.assign(document.createElement("canvas"), {
+    width,
+    height,
+  });
+  const context = canvas.getContext("2d", { willReadFrequently: true })!;
   context.imageSmoothingQuality = "high";
   context.drawImage(bitmap, 0, 0, width, height);
   bitmap.close();
-  return canvas.convertToBlob({ type: "image/jpeg", quality: JPEG_QUALITY });
+  // `toBlob` would wait for an idle period, which is rare while a batch is importing.
+  return (await fetch(canvas.toDataURL("image/jpeg", JPEG_QUALITY))).blob();
 }
 
 async function readPickedFile(file: PickedFile): Promise<Blob> {

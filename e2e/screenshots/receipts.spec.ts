@@ -24,8 +24,12 @@ describeAppearances(() => {
         app.getMessage("capture.batchSize", { size: photoCount, max: 20 }),
       ).toBeVisible();
     }
+    await expect(
+      app.getControl("img", "capture.camera.lastPhoto"),
+    ).toBeVisible();
     await takeScreenshot("camera");
     await app.getButton("capture.camera.done").click();
+    await expect(app.getMessage("queue.waitingToUpload")).toHaveCount(3);
     await takeScreenshot("queue-offline");
 
     await app.setSwitches({ isOffline: false });

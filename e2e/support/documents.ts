@@ -21,7 +21,7 @@ export async function renderPhotoBatch(browser) {
 
 // The next two file names select the same results in the fake API.
 export async function renderLetter(browser) {
-  const page = await browser.newPage();
+  const page = await browser.newPage({ colorScheme: "light" });
   await page.setContent(
     "<h1>Site safety notice</h1><h2>Wear a helmet and boots beyond this gate.</h2>",
   );
