@@ -1,27 +1,25 @@
-import type { Advance, Category, Extraction } from "@/api/generated/types.gen";
+import type { Advance, Expense, Extraction } from "@/api/generated/types.gen";
 import { convertDecimalToMinor } from "@/libs/money";
 import { trimToNull } from "@/libs/text";
 
 const MIN_PREFILL_CONFIDENCE = 0.6;
 
+const PREFILLED_FIELD_NAMES = [
+  "vendorName",
+  "vendorTaxNo",
+  "invoiceNo",
+  "invoiceDate",
+  "subtotalMinor",
+  "taxMinor",
+  "totalMinor",
+] as const;
+
+export type PrefilledFieldName = (typeof PREFILLED_FIELD_NAMES)[number];
 /** The fields that extraction can fill. */
-export type PrefilledFields = {
-  vendorName: string | null;
-  vendorTaxNo: string | null;
-  invoiceNo: string | null;
-  invoiceDate: string | null;
-  subtotalMinor: number | null;
-  taxMinor: number | null;
-  totalMinor: number | null;
-};
-
+export type PrefilledFields = Pick<Expense, PrefilledFieldName>;
 /** The fields that the employee reviews. */
-export type ExpenseFields = PrefilledFields & {
-  category: Category | null;
-  correctionNote: string | null;
-};
-
-export type PrefilledFieldName = keyof PrefilledFields;
+export type ExpenseFields = PrefilledFields &
+  Pick<Expense, "category" | "correctionNote">;
 export type ExpenseFieldName = keyof ExpenseFields;
 export type AdvanceCurrency = Pick<Advance, "currency" | "currencyExponent">;
 
@@ -32,16 +30,6 @@ type ExtractedFieldName =
   | "invoiceNo"
   | "invoiceDate"
   | ExtractedAmountName;
-
-const PREFILLED_FIELD_NAMES: readonly PrefilledFieldName[] = [
-  "vendorName",
-  "vendorTaxNo",
-  "invoiceNo",
-  "invoiceDate",
-  "subtotalMinor",
-  "taxMinor",
-  "totalMinor",
-];
 
 export const EXPENSE_FIELD_NAMES: readonly ExpenseFieldName[] = [
   ...PREFILLED_FIELD_NAMES,
