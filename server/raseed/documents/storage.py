@@ -13,6 +13,7 @@ import aiofiles.os
 from raseed.settings import WorkerSettings, abort_start_up
 
 COPY_CHUNK_BYTES = 1024 * 1024
+OWNER_ONLY_MODE = 0o700
 
 logger = logging.getLogger(__name__)
 
@@ -42,7 +43,7 @@ def get_page_path(settings: WorkerSettings, storage_key: str, page_number: int) 
 
 async def write_file(path: Path, source: BinaryIO) -> None:
     """Copy `source` to `path` durably. After a crash, `path` is either complete or absent."""
-    await aiofiles.os.makedirs(path.parent, exist_ok=True)
+    await aiofiles.os.makedirs(path.parent, mode=OWNER_ONLY_MODE, exist_ok=True)
     temporary_path = path.with_name(f"{path.name}.tmp")
     source.seek(0)
     async with aiofiles.open(temporary_path, "wb") as output_file:

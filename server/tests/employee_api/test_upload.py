@@ -1,6 +1,7 @@
 import asyncio
 import errno
 import os
+import stat
 from tempfile import SpooledTemporaryFile
 from uuid import uuid4
 
@@ -61,6 +62,13 @@ async def test_refused_file_is_not_stored(employee, advance, settings, name):
 
     assert get_error(await employee.upload_document(advance, content)) == (status, code)
     assert list_stored_files(settings) == []
+
+
+async def test_stored_file_is_closed_to_other_system_users(employee, advance, settings):
+    await employee.upload_document(advance)
+
+    [path] = list_stored_files(settings)
+    assert stat.filemode(path.parent.stat().st_mode) == "drwx------"
 
 
 async def test_upload_creates_a_draft_without_reviewed_fields(employee, advance):
