@@ -61,7 +61,7 @@ def _validate_date(value: date | None) -> date | None:
 def _validate_amounts(
     total: Decimal | None, tax: Decimal | None
 ) -> tuple[Decimal | None, Decimal | None]:
-    if not total or abs(total) >= MAX_AMOUNT or abs(tax or 0) > abs(total):
+    if not total or abs(total) >= MAX_AMOUNT or abs(tax or Decimal(0)) > abs(total):
         return None, None
     if tax is None or not is_plausible_tax(abs(total), abs(tax)):
         return abs(total), None

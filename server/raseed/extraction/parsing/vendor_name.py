@@ -89,9 +89,13 @@ def find_vendor_name(
 
 
 def is_company_name(text: str, company_name: str | None) -> bool:
-    key = GENERIC_WORDS.remove_from(build_key(text))
-    company_key = GENERIC_WORDS.remove_from(build_key(company_name or ""))
-    return bool(company_key) and fuzz.ratio(key, company_key) >= MIN_SAME_NAME_SIMILARITY
+    """The names must match both with and without words such as "Trading"."""
+    key, company_key = build_key(text), build_key(company_name or "")
+    return bool(company_key) and all(
+        fuzz.ratio(words.remove_from(key), words.remove_from(company_key))
+        >= MIN_SAME_NAME_SIMILARITY
+        for words in (LEGAL_FORMS, GENERIC_WORDS)
+    )
 
 
 def _collect_text_evidence(layout: Layout, name: Name, company_tax_no: str | None) -> set[str]:

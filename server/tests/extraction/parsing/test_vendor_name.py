@@ -44,3 +44,12 @@ def test_company_is_never_the_vendor():
 
 def test_name_with_low_ocr_confidence_is_not_prefilled():
     assert read_prefilled_value(["Mxrigqld", *TOTAL_ROWS], "vendorName", confidence=0.6) is None
+
+
+@pytest.mark.parametrize("name", ["Orchid Hardware Co", "Aspen General Contracting Co"])
+def test_name_that_shares_words_with_the_company_is_a_vendor(name):
+    company_name = "Orchid General Contracting Co"
+
+    assert (
+        read_prefilled_value([name, *TOTAL_ROWS], "vendorName", company_name=company_name) == name
+    )
