@@ -10,7 +10,7 @@ from cv2.typing import MatLike
 from fontTools.ttLib import TTFont
 from PIL import Image, ImageDraw, ImageFont
 
-from raseed.extraction.text_order import has_arabic_letters
+from raseed.extraction.parsing.text import has_arabic_letters
 
 ASCENDER_HEIGHT = 22
 CANVAS_SIZE = (1200, 64)

@@ -6,7 +6,7 @@ import string
 import tomllib
 from pathlib import Path
 
-from raseed.extraction.text_order import has_arabic_letters
+from raseed.extraction.parsing.text import has_arabic_letters
 
 ARABIC_LETTERS = "ءآأؤإئابةتثجحخدذرزسشصضطظعغفقكلمنهوىي"
 ARABIC_DIGITS = "٠١٢٣٤٥٦٧٨٩"

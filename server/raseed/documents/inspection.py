@@ -13,10 +13,9 @@ from pypdfium2.raw import FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY
 
 from raseed.documents.storage import COPY_CHUNK_BYTES
 from raseed.errors import ApiError, ErrorCode
+from raseed.extraction.limits import MAX_IMAGE_PIXEL_COUNT, MAX_PAGE_COUNT
 from raseed.models import MimeType
 
-MAX_IMAGE_PIXELS = 64_000_000
-MAX_PDF_PAGES = 10
 # PDF readers accept the signature anywhere in the first kilobyte.
 SIGNATURE_SEARCH_BYTES = 1024
 
@@ -64,10 +63,10 @@ def _check_image_dimensions(file: BinaryIO, image_class: type[ImageFile]) -> Non
         width, height = image_class(file).size
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(ErrorCode.UNREADABLE_FILE, "The image's header is corrupt.") from error
-    if width * height > MAX_IMAGE_PIXELS:
+    if width * height > MAX_IMAGE_PIXEL_COUNT:
         raise ApiError(
             ErrorCode.IMAGE_TOO_LARGE,
-            f"The image has {width} x {height} pixels; the limit is {MAX_IMAGE_PIXELS} in all.",
+            f"The image has {width} x {height} pixels; the limit is {MAX_IMAGE_PIXEL_COUNT}.",
         )
 
 
@@ -79,9 +78,9 @@ def _count_pdf_pages(file: BinaryIO) -> int:
         if error.err_code in (FPDF_ERR_PASSWORD, FPDF_ERR_SECURITY):
             raise ApiError(ErrorCode.ENCRYPTED_PDF, "The PDF needs a password to open.") from error
         raise ApiError(ErrorCode.UNREADABLE_FILE, "The PDF is corrupt.") from error
-    if page_count > MAX_PDF_PAGES:
+    if page_count > MAX_PAGE_COUNT:
         raise ApiError(
             ErrorCode.TOO_MANY_PAGES,
-            f"The PDF has {page_count} pages; the limit is {MAX_PDF_PAGES}.",
+            f"The PDF has {page_count} pages; the limit is {MAX_PAGE_COUNT}.",
         )
     return page_count

@@ -9,10 +9,10 @@ import numpy as np
 from cv2.typing import MatLike
 from PIL import ExifTags, Image, ImageOps
 
+from raseed.extraction.limits import MAX_IMAGE_PIXEL_COUNT
 from raseed.extraction.memory import release_free_memory
 from raseed.extraction.result import UnreadableFileError
 
-MAX_SOURCE_PIXEL_COUNT = 64 * 1024 * 1024
 MAX_DECODED_PIXEL_COUNT = 13_000_000
 STRIP_PIXEL_COUNT = 200_000
 WHITE = 255
@@ -39,7 +39,7 @@ def decode_image(content: bytes) -> MatLike:
 
 def prepare_decoding(width: int, height: int) -> None:
     """Trim the heap before a large image, or raise UnreadableFileError if it is too large."""
-    if width * height > MAX_SOURCE_PIXEL_COUNT:
+    if width * height > MAX_IMAGE_PIXEL_COUNT:
         raise UnreadableFileError(f"image size {width} x {height} exceeds the pixel limit")
     if width * height > MAX_DECODED_PIXEL_COUNT:
         release_free_memory()

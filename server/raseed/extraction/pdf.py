@@ -11,9 +11,9 @@ import pypdfium2.raw as pdfium_c
 from cv2.typing import MatLike
 
 from raseed.extraction.images import prepare_decoding
+from raseed.extraction.limits import MAX_PAGE_COUNT
 from raseed.extraction.result import UnreadableFileError
 
-MAX_PAGE_COUNT = 10
 MAX_RENDERED_SIDE = 16_000
 PREVIEW_PIXEL_COUNT = 3_000_000
 PREVIEW_JPEG_QUALITY = 80

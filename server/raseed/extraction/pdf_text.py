@@ -16,7 +16,8 @@ import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
 from raseed.extraction.lines import TextLine
-from raseed.extraction.text_order import convert_to_logical_order, has_arabic_letters
+from raseed.extraction.parsing.text import has_arabic_letters
+from raseed.extraction.text_order import convert_to_logical_order
 
 MAX_CHARACTER_COUNT = 20_000
 ROTATION_SAMPLE_STEP = 10

@@ -1,6 +1,5 @@
 """Extracts the fields of a file from its sources, the cheapest and most exact first."""
 
-import re
 from collections.abc import Iterable
 from dataclasses import dataclass
 from typing import Literal
@@ -15,6 +14,8 @@ from raseed.extraction.images import decode_image
 from raseed.extraction.lines import TextLine
 from raseed.extraction.ocr.page import recognize_page
 from raseed.extraction.parsing.fields import parse_fields
+from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN
+from raseed.extraction.parsing.text import normalize_text
 from raseed.extraction.pdf import iterate_pages, open_pdf, read_attachments, render_grayscale_page
 from raseed.extraction.pdf_scans import needs_ocr
 from raseed.extraction.pdf_text import read_text_lines
@@ -26,7 +27,6 @@ PDF_SIGNATURE = b"%PDF-"
 MAX_PDF_SIGNATURE_OFFSET = 1024
 SCANNED_PAGE_PIXEL_COUNT = 8_700_000  # A4 at 300 DPI
 TEXT_PAGE_PIXEL_COUNT = 2_200_000  # A4 at 150 DPI
-SAUDI_TAX_NO_PATTERN = re.compile(r"[3٣]\d{13}[3٣]")
 
 
 @dataclass(frozen=True, slots=True)
@@ -73,12 +73,16 @@ def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
             einvoice = einvoice or _read_qr_einvoice(image)
             page_lines = recognize_page(image, page_index)
             line_source = "ocr"
-        elif not einvoice and any(SAUDI_TAX_NO_PATTERN.search(line.text) for line in page_lines):
+        elif not einvoice and _has_saudi_tax_no(page_lines):
             einvoice = _read_qr_einvoice(render_grayscale_page(page, TEXT_PAGE_PIXEL_COUNT))
         lines += page_lines
         if einvoice and line_source == "ocr":
             break  # Later pages could only confirm the e-invoice, and each costs an OCR pass.
     return DocumentContent(lines, einvoice, line_source)
+
+
+def _has_saudi_tax_no(lines: Iterable[TextLine]) -> bool:
+    return any(SAUDI_TAX_NO_PATTERN.search(normalize_text(line.text)) for line in lines)
 
 
 def _has_all_fields(einvoice: EInvoice) -> bool:

@@ -2,7 +2,7 @@
 
 import re
 
-ARABIC_LETTER_PATTERN = re.compile("[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]")
+from raseed.extraction.parsing.text import has_arabic_letters
 
 _LATIN_LETTERS = "A-Za-z\u00c0-\u024f"
 _ALPHANUMERIC = rf"[\d{_LATIN_LETTERS}]"
@@ -14,10 +14,6 @@ _LEFT_TO_RIGHT_RUN = (
 )
 _SEGMENT_PATTERN = re.compile(rf"{_LEFT_TO_RIGHT_RUN}|.")
 _MIRRORED_BRACKETS = str.maketrans("()[]", ")(][")
-
-
-def has_arabic_letters(text: str) -> bool:
-    return ARABIC_LETTER_PATTERN.search(text) is not None
 
 
 def convert_to_logical_order(visual_text: str) -> str:

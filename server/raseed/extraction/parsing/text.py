@@ -13,7 +13,7 @@ MISREAD_LETTER_PATTERN = re.compile(r"(?<=[a-z])[01](?=[a-z:])|(?<=[a-z][ael])1(
 MISSING_SPACE_PATTERN = re.compile(r"(?<=[a-z]{3})(?=[A-Z][A-Za-z]{2})")
 LOWERCASE_WORD_PATTERN = re.compile(r"\b[a-z]{2,}\b")
 MIN_SENTENCE_WORD_COUNT = 6
-ARABIC_LETTER_PATTERN = re.compile("[ء-ي]")
+ARABIC_LETTER_PATTERN = re.compile("[\u0621-\u064a\u066e-\u06d3\ufb50-\ufdff\ufe70-\ufefc]")
 
 
 def normalize_text(text: str) -> str:

@@ -13,6 +13,7 @@ from raseed.extraction.parsing.letterhead import (
 )
 from raseed.extraction.parsing.names import (
     GENERIC_WORDS,
+    LEGAL_FORMS,
     PREFIX_PATTERN,
     Name,
     find_names,
