@@ -2,6 +2,8 @@
 
 from dataclasses import dataclass
 
+MIN_RELIABLE_CONFIDENCE = 0.85
+
 
 @dataclass(frozen=True, slots=True)
 class TextLine:

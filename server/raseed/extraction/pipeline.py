@@ -14,6 +14,7 @@ from raseed.extraction.images import decode_image
 from raseed.extraction.lines import TextLine
 from raseed.extraction.ocr.page import recognize_page
 from raseed.extraction.parsing.fields import parse_fields
+from raseed.extraction.parsing.invoice_boundary import starts_another_invoice
 from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN
 from raseed.extraction.parsing.text import normalize_text
 from raseed.extraction.pdf import iterate_pages, open_pdf, read_attachments, render_grayscale_page
@@ -68,10 +69,14 @@ def _read_pdf(document: pdfium.PdfDocument) -> DocumentContent:
     line_source: Literal["text", "ocr"] = "text"
     for page_index, page in enumerate(iterate_pages(document)):
         page_lines = read_text_lines(page, page_index)
+        scan = None
         if needs_ocr(page, page_lines, follows_text_page=bool(lines) and line_source == "text"):
-            image = render_grayscale_page(page, SCANNED_PAGE_PIXEL_COUNT)
-            einvoice = einvoice or _read_qr_einvoice(image)
-            page_lines = recognize_page(image, page_index)
+            scan = render_grayscale_page(page, SCANNED_PAGE_PIXEL_COUNT)
+            page_lines = recognize_page(scan, page_index)
+        if starts_another_invoice(lines, page_lines):
+            break
+        if scan is not None:
+            einvoice = einvoice or _read_qr_einvoice(scan)
             line_source = "ocr"
         elif not einvoice and _has_saudi_tax_no(page_lines):
             einvoice = _read_qr_einvoice(render_grayscale_page(page, TEXT_PAGE_PIXEL_COUNT))

@@ -9,6 +9,7 @@ from collections.abc import Sequence
 
 from cv2.typing import MatLike
 
+from raseed.extraction.lines import MIN_RELIABLE_CONFIDENCE
 from raseed.extraction.ocr.arabic import draft_transcript, refine_transcript
 from raseed.extraction.ocr.arabic_correction import correct_arabic_words
 from raseed.extraction.ocr.ctc import Transcript
@@ -21,7 +22,6 @@ LATIN_WORDS_PATTERN = re.compile("[A-Z]{3}[A-Z :]*")
 HEADER_LINE_COUNT = 8
 MIN_FINAL_PROBABILITY = 0.95
 MIN_ARABIC_LINE_COUNT = 2
-MIN_RELIABLE_CONFIDENCE = 0.85
 
 
 def recognize_crops(crops: Sequence[MatLike]) -> list[Transcript]:

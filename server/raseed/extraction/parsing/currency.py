@@ -6,10 +6,16 @@ from collections import Counter, defaultdict
 from iso4217 import Currency
 
 from raseed.extraction.parsing.layout import Layout
-from raseed.extraction.parsing.region import SAUDI_TAX_NO_PATTERN, is_from_united_states
+from raseed.extraction.parsing.region import (
+    DECIMALS_PATTERN,
+    SAUDI_TAX_NO_PATTERN,
+    find_regional_currency,
+    is_from_united_states,
+)
 from raseed.extraction.parsing.scoring import FieldValue, collect_evidence, select_candidate
 from raseed.extraction.parsing.text import fold_text
 from raseed.extraction.parsing.vocabulary.files import load_vocabulary
+from raseed.extraction.parsing.vocabulary.phrases import build_key, load_phrases
 
 WEIGHTS = {
     "printed": 2.0,
@@ -20,6 +26,7 @@ WEIGHTS = {
     "label": 3.0,
 }
 OTHER_DOLLAR_CODES = ("AUD", "BRL", "CAD", "HKD", "MXN", "NZD", "SGD")
+MAX_ABBREVIATION_LENGTH = 3
 DEFAULT_EXPONENT = 2
 EXPONENT_BY_CODE: dict[str, int] = {
     currency.code: currency.exponent for currency in Currency if currency.exponent is not None
@@ -29,21 +36,37 @@ CODE_BY_SYMBOL = {
     for code, symbols in load_vocabulary("currencies").items()
     for symbol in symbols
 }
+CODES_BY_AMBIGUOUS_SYMBOL = {
+    fold_text(symbol): codes
+    for symbols, codes in load_vocabulary("ambiguous_currencies").items()
+    for symbol in symbols.split(", ")
+}
+SYMBOLS = [*CODE_BY_SYMBOL, *CODES_BY_AMBIGUOUS_SYMBOL]
 SYMBOL_PATTERN = re.compile(
-    rf"(?<![^\W\d])(?<!\.)(?:{'|'.join(map(re.escape, CODE_BY_SYMBOL))})(?!\.?[^\W\d])"
+    rf"(?<![^\W\d])(?<!\.)(?:{'|'.join(map(re.escape, SYMBOLS))})(?!\.?[^\W\d])"
 )
 LABELLED_SYMBOL_PATTERN = re.compile(rf"(?:currency|العمله)[: ]+({SYMBOL_PATTERN.pattern})")
 PRICE_SYMBOL_PATTERN = re.compile(
     rf"({SYMBOL_PATTERN.pattern})\W{{0,2}}[0-9]+[.,][0-9]"
     rf"|[.,][0-9]{{2,3}} ?({SYMBOL_PATTERN.pattern})"
 )
+AMOUNT_LABELS = load_phrases("currency_labels", "labels")
 
 
 def find_currency(layout: Layout, vendor_tax_no: FieldValue[str] | None) -> FieldValue[str] | None:
-    """Return None when unsure: another currency than the advance's empties the amounts."""
+    """Return None when unsure, unless the prices exclude SAR.
+
+    Another currency than the advance's empties the amounts, and None leaves them prefilled.
+    """
     text = fold_text(layout.text)
-    counts = Counter(CODE_BY_SYMBOL[symbol] for symbol in SYMBOL_PATTERN.findall(text))
-    price_codes = {CODE_BY_SYMBOL["".join(groups)] for groups in PRICE_SYMBOL_PATTERN.findall(text)}
+    tax_no = vendor_tax_no.value if vendor_tax_no else ""
+    symbols = SYMBOL_PATTERN.findall(text)
+    code_by_symbol = {symbol: _resolve_symbol(layout, tax_no, symbol) for symbol in set(symbols)}
+    counts = Counter(filter(None, map(code_by_symbol.get, symbols)))
+    price_codes = {
+        code_by_symbol.get("".join(groups)) for groups in PRICE_SYMBOL_PATTERN.findall(text)
+    }
+    labelled_codes = set(map(code_by_symbol.get, LABELLED_SYMBOL_PATTERN.findall(text)[:1]))
     evidence_by_code: dict[str, set[str]] = defaultdict(set)
     for code, count in counts.items():
         evidence_by_code[code] = collect_evidence(
@@ -51,19 +74,46 @@ def find_currency(layout: Layout, vendor_tax_no: FieldValue[str] | None) -> Fiel
             most_frequent=count == max(counts.values()),
             repeated=count > 1,
             beside_price=code in price_codes,
+            label=code in labelled_codes,
         )
-    if match := LABELLED_SYMBOL_PATTERN.search(text):
-        evidence_by_code[CODE_BY_SYMBOL[match[1]]].add("label")
-    if vendor_tax_no and SAUDI_TAX_NO_PATTERN.fullmatch(vendor_tax_no.value):
+    if SAUDI_TAX_NO_PATTERN.fullmatch(tax_no):
         evidence_by_code["SAR"].add("country")
     elif counts.keys().isdisjoint(OTHER_DOLLAR_CODES) and (
         "$" in layout.text or is_from_united_states(layout)
     ):
         evidence_by_code["USD"].add("country")
-    currency = select_candidate(evidence_by_code, WEIGHTS)
-    return currency if currency and currency.is_confident else None
+    currency = select_candidate(evidence_by_code, WEIGHTS) or find_regional_currency(layout, tax_no)
+    if currency is None:
+        return None
+    is_foreign = "beside_price" in currency.evidence and "SAR" not in evidence_by_code
+    return currency if currency.is_confident or is_foreign else None
 
 
 def get_exponent(currency: FieldValue[str] | None) -> int:
     """Return the number of decimals of `currency`'s minor unit."""
     return EXPONENT_BY_CODE[currency.value] if currency else DEFAULT_EXPONENT
+
+
+def _resolve_symbol(layout: Layout, vendor_tax_no: str, symbol: str) -> str | None:
+    """Without regional evidence, guess only if no meaning of `symbol` is SAR."""
+    if symbol in CODE_BY_SYMBOL:
+        return CODE_BY_SYMBOL[symbol]
+    if not _is_unit_of_amount(layout, symbol):
+        return None
+    codes = CODES_BY_AMBIGUOUS_SYMBOL[symbol]
+    currency = find_regional_currency(layout, vendor_tax_no, codes)
+    return currency.value if currency and (currency.evidence or "SAR" not in codes) else None
+
+
+def _is_unit_of_amount(layout: Layout, symbol: str) -> bool:
+    """Whether `symbol` is a word after a number, has an amount's label, or alone marks a price."""
+    is_word = len(symbol) > MAX_ABBREVIATION_LENGTH
+    if is_word and re.search(rf"[0-9] ?{re.escape(symbol)}", fold_text(layout.text)):
+        return True
+    key = build_key(symbol)
+    return any(
+        AMOUNT_LABELS.occurs_in(layout.row_keys[cell.row_index])
+        or (cell.key == key and DECIMALS_PATTERN.search(layout.row_texts[cell.row_index]))
+        for cell in layout.cells
+        if symbol in SYMBOL_PATTERN.findall(fold_text(cell.text))
+    )

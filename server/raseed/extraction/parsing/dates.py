@@ -61,10 +61,12 @@ YEAR_DIGITS_PATTERN = re.compile("[0-9]{2}")
 
 @dataclass(frozen=True)
 class DateMatch:
-    """Both readings of a date. They are equal unless the day and the month can be swapped."""
+    """The readings of a date. The first two are equal unless day and month can be swapped."""
 
     day_first: date
     month_first: date
+    year_first: date | None
+    """The third reading of a date such as 26/03/14."""
     is_hijri: bool
     proves_day_first: bool
     proves_month_first: bool
@@ -120,9 +122,12 @@ def _parse_match(match: re.Match[str], text_before: str) -> DateMatch | None:
     valid_date = day_first or month_first
     if valid_date is None:
         return None
+    may_be_year_first = is_swappable and len(match["day"]) == len(match["year"]) == 2
+    year_first = _build_date(GREGORIAN_YEARS.start + day, month, int(match["year"]))
     return DateMatch(
         day_first=valid_date,
         month_first=month_first or valid_date,
+        year_first=year_first if may_be_year_first else None,
         is_hijri=is_hijri,
         proves_day_first=month_first is None,
         proves_month_first=day_first is None,

@@ -8,8 +8,8 @@ from decimal import Decimal
 from raseed.extraction.einvoice.model import EInvoice
 from raseed.extraction.parsing.amounts import is_plausible_tax
 from raseed.extraction.parsing.currency import EXPONENT_BY_CODE
+from raseed.extraction.parsing.date_order import is_in_future
 from raseed.extraction.parsing.dates import GREGORIAN_YEARS
-from raseed.extraction.parsing.invoice_date import is_in_future
 from raseed.extraction.parsing.numbers import MAX_AMOUNT
 from raseed.extraction.parsing.text import count_digits, count_letters
 from raseed.extraction.parsing.vendor_name import is_company_name
@@ -17,6 +17,8 @@ from raseed.extraction.parsing.vendor_tax_no import DIGIT_COUNTS, normalize_tax_
 from raseed.extraction.parsing.vocabulary.files import load_vocabulary
 
 MIN_NAME_LETTER_COUNT = 2
+# Saudi e-invoicing began in 2021, so an earlier QR date is a placeholder or an unset clock.
+MIN_YEAR_BY_SOURCE = {"qr": 2021, "xml": GREGORIAN_YEARS.start}
 PLACEHOLDER_NAMES = load_vocabulary("vendors")["placeholder"]
 ARABIC_MOJIBAKE_PATTERN = re.compile("(?:[ØÙ].{0,2}){3}")
 
@@ -30,7 +32,7 @@ def remove_invalid_values(
         einvoice,
         vendor_name=_validate_name(einvoice.vendor_name or "", company_name),
         vendor_tax_no=_validate_tax_no(einvoice.vendor_tax_no or "", company_tax_no or ""),
-        invoice_date=_validate_date(einvoice.invoice_date),
+        invoice_date=_validate_date(einvoice.invoice_date, MIN_YEAR_BY_SOURCE[einvoice.source]),
         total=total,
         tax=tax,
         currency=einvoice.currency if einvoice.currency in EXPONENT_BY_CODE else None,
@@ -54,8 +56,8 @@ def _validate_tax_no(text: str, company_tax_no: str) -> str | None:
     return tax_no if is_valid else None
 
 
-def _validate_date(value: date | None) -> date | None:
-    return value if value and value.year in GREGORIAN_YEARS and not is_in_future(value) else None
+def _validate_date(value: date | None, min_year: int) -> date | None:
+    return value if value and value.year >= min_year and not is_in_future(value) else None
 
 
 def _validate_amounts(

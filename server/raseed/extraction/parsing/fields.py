@@ -18,7 +18,7 @@ from raseed.extraction.parsing.layout import Layout
 from raseed.extraction.parsing.merging import merge_amount, merge_date, merge_value
 from raseed.extraction.parsing.output import InvoiceFields, build_result
 from raseed.extraction.parsing.region import is_from_united_states
-from raseed.extraction.parsing.scoring import FieldValue
+from raseed.extraction.parsing.scoring import FieldValue, get_confident_value
 from raseed.extraction.parsing.tax import find_tax
 from raseed.extraction.parsing.total import find_total
 from raseed.extraction.parsing.vendor_name import find_vendor_name
@@ -51,7 +51,10 @@ def parse_fields(
     arithmetic = Arithmetic(amounts, may_be_saudi=currency is None or currency.value == "SAR")
     total, tax = _find_total_and_tax(arithmetic, stated, is_text_exact)
     is_american = (currency is None or currency.value == "USD") and is_from_united_states(layout)
-    printed_date = find_invoice_date(layout, stated.possible_dates, is_american)
+    invoice_no = merge_value(stated.invoice_no, find_invoice_no(layout))
+    printed_date = find_invoice_date(
+        layout, stated.possible_dates, get_confident_value(invoice_no), is_american
+    )
     if einvoice is None and not is_invoice(layout, amounts, total, printed_date):
         raise NoInvoiceError("the text lacks the title, totals and date of an invoice")
 
@@ -60,7 +63,7 @@ def parse_fields(
             stated.vendor_name, find_vendor_name(layout, company_tax_no, company_name)
         ),
         vendor_tax_no=vendor_tax_no,
-        invoice_no=merge_value(stated.invoice_no, find_invoice_no(layout)),
+        invoice_no=invoice_no,
         invoice_date=merge_date(stated, printed_date, is_text_exact),
         tax=tax,
         total=total,

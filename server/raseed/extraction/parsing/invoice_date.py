@@ -3,8 +3,9 @@
 from collections import defaultdict
 from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, timedelta
+from datetime import date
 
+from raseed.extraction.parsing.date_order import DateOrder, has_ambiguous_year, is_in_future
 from raseed.extraction.parsing.dates import DateMatch, find_dates
 from raseed.extraction.parsing.layout import Cell, Layout
 from raseed.extraction.parsing.numbers import TIME_PATTERN
@@ -24,9 +25,9 @@ WEIGHTS = {
     "part_of_code": -3.0,
     "unreliable_text": -4.7,
     "in_future": -6.0,
+    "ambiguous_year": -7.5,
 }
 LABEL_LISTS = ("invoice_date", "other_date", "date")
-MAX_POSTDATING = timedelta(days=31)
 
 
 @dataclass(frozen=True)
@@ -34,25 +35,25 @@ class _Occurrence:
     cell: Cell
     match: DateMatch
     label: str | None
+    readings: list[date]
 
 
 def find_invoice_date(
-    layout: Layout, stated_dates: Collection[date], is_american: bool
+    layout: Layout,
+    stated_dates: Collection[date] = (),
+    invoice_no: str | None = None,
+    is_american: bool = False,
 ) -> FieldValue[date] | None:
     """`stated_dates`, from a QR code, count as evidence for the same printed date."""
-    occurrences = [
-        _Occurrence(cell, match, _find_label(layout, cell, match))
-        for cell in layout.cells
-        for match in find_dates(cell.text)
-    ]
-    matches = [item.match for item in occurrences]
-    certain_dates = {match.day_first for match in matches if match.day_first == match.month_first}
-    is_month_first = _is_month_first(matches, {*stated_dates, *certain_dates}, is_american)
+    cell_matches = [(cell, match) for cell in layout.cells for match in find_dates(cell.text)]
+    matches = [match for _, match in cell_matches]
+    order = DateOrder(matches, stated_dates, invoice_no or "", is_american)
     occurrences_by_date: dict[date, list[_Occurrence]] = defaultdict(list)
-    for item in occurrences:
-        if item.label != "other_date" and not item.match.is_in_range:
-            value = item.match.month_first if is_month_first else item.match.day_first
-            occurrences_by_date[value].append(item)
+    for cell, match in cell_matches:
+        label = _find_label(layout, cell, match)
+        if label != "other_date" and not match.is_in_range:
+            readings = order.list_readings(match, layout.row_texts[cell.row_index])
+            occurrences_by_date[readings[0]].append(_Occurrence(cell, match, label, readings))
 
     has_gregorian_date = not all(match.is_hijri for match in matches)
     evidence_by_date: dict[date, set[str]] = {}
@@ -65,10 +66,6 @@ def find_invoice_date(
             in_future=is_in_future(value),
         )
     return select_candidate(evidence_by_date, WEIGHTS)
-
-
-def is_in_future(value: date) -> bool:
-    return value > datetime.now(UTC).date() + MAX_POSTDATING
 
 
 def _find_label(layout: Layout, cell: Cell, match: DateMatch) -> str | None:
@@ -86,20 +83,7 @@ def _collect_evidence(layout: Layout, occurrences: list[_Occurrence]) -> set[str
         beside_time=any(TIME_PATTERN.search(cell.text) for cell in row_cells),
         repeated=len(occurrences) > 1,
         gregorian=not all(item.match.is_hijri for item in occurrences),
+        ambiguous_year=all(has_ambiguous_year(item.readings) for item in occurrences),
         part_of_code=follows_letter and not has_label,
         unreliable_text=len(occurrences) == 1 and not occurrences[0].cell.is_reliable,
     )
-
-
-def _is_month_first(
-    matches: list[DateMatch], certain_dates: Collection[date], is_american: bool
-) -> bool:
-    """Day first, unless another date, the QR code or the country shows otherwise."""
-    ambiguous_matches = [match for match in matches if match.day_first != match.month_first]
-    if not ambiguous_matches or any(match.proves_day_first for match in matches):
-        return False
-    if any(match.day_first in certain_dates for match in ambiguous_matches):
-        return False
-    if any(match.month_first in certain_dates for match in ambiguous_matches):
-        return True
-    return any(match.proves_month_first for match in matches) or is_american

@@ -25,12 +25,14 @@ WEIGHTS = {
 }
 LABEL_LISTS = ("referenced_invoice_no", "invoice_no", "other_no", "transaction_no")
 NUMBER_LABELS = load_phrases("identifiers", "number")
+NON_PREFIX_WORDS = load_phrases("identifiers", "number", "other_no", "tax_no")
 # Letters before the first digit are uppercase, which separates "No12" and "Invoice12" from "A12".
 TOKEN_PATTERN = re.compile(
     r"(?:\b(?i:inv)[-/]|\b(?!NO\.?[0-9])[A-Z][A-Z/_-]{0,11}\.?)?[0-9](?:[-/_.,:]?[A-Za-z0-9])*%?"
 )
 AMOUNT_OR_TIME_PATTERN = re.compile(r"[0-9,.]+[.,][0-9]{1,2}|.*[:%].*")
 INVOICE_PREFIX_PATTERN = re.compile(r"S?INV")
+SPACED_PREFIX_PATTERN = re.compile(r"\b[A-Z]{1,3} $")
 MIN_USUAL_LENGTH = 3
 MAX_DATE_LENGTH = len("31-Dec-2000")
 NEARBY_ROW_COUNT = 1
@@ -61,13 +63,25 @@ def _iterate_labelled_tokens(layout: Layout, cell: Cell) -> Iterator[tuple[str, 
     for index, token in enumerate(TOKEN_PATTERN.findall(cell.text)):
         if not _is_identifier(token):
             continue
-        if inline_key := build_key(gaps[index]) or build_key(gaps[index + 1]):
+        if prefixed_token := _join_prefix(layout, cell, token):
+            yield prefixed_token
+        elif inline_key := build_key(gaps[index]) or build_key(gaps[index + 1]):
             outer_labels = layout.find_labels(cell, "")[:1] if inline_key == "#" else []
             yield token, [*outer_labels, inline_key]
         elif count_digits(token) == count_digits(cell.text):
             has_row_label = bool(layout.find_preceding_labels(cell))
             offset_labels = [] if has_row_label else layout.find_offset_labels(cell)
             yield token, [*layout.find_labels(cell, ""), *offset_labels]
+
+
+def _join_prefix(layout: Layout, cell: Cell, token: str) -> tuple[str, list[str]] | None:
+    """Return a number such as "A 12345" with its label key, if that labels an invoice number."""
+    text_before = cell.text.partition(token)[0]
+    prefix = SPACED_PREFIX_PATTERN.search(text_before)
+    if not prefix or count_digits(text_before) or NON_PREFIX_WORDS.occurs_in(build_key(prefix[0])):
+        return None
+    labels = layout.find_labels(cell, text_before[: prefix.start()])[:1]
+    return (prefix[0] + token, labels) if "invoice_no" in map(_classify_label, labels) else None
 
 
 def _is_identifier(token: str) -> bool:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from itertools import takewhile
 from statistics import median
 
-from raseed.extraction.lines import TextLine
+from raseed.extraction.lines import MIN_RELIABLE_CONFIDENCE, TextLine
 from raseed.extraction.parsing.numbers import PERCENTAGE_PATTERN
 from raseed.extraction.parsing.rows import group_rows, measure_horizontal_overlap
 from raseed.extraction.parsing.text import count_digits, has_arabic_letters
@@ -19,7 +19,6 @@ MAX_TABLE_ROW_COUNT = 40
 MAX_LABEL_DIGIT_COUNT = 2
 MAX_LABELS_PER_SIDE = 3
 MIN_LARGE_TEXT_RATIO = 1.25
-MIN_RELIABLE_CONFIDENCE = 0.85
 
 
 @dataclass(frozen=True, eq=False)
@@ -48,7 +47,8 @@ class Layout:
             for row_index, row in enumerate(group_rows(lines))
         ]
         self.cells = [cell for row in self.rows for cell in row]
-        self.text = "\n".join(" ".join(cell.text for cell in row) for row in self.rows)
+        self.row_texts = [" ".join(cell.text for cell in row) for row in self.rows]
+        self.text = "\n".join(self.row_texts)
         self.row_keys = [" ".join(cell.key for cell in row if cell.key) for row in self.rows]
         self.key = "\n".join(self.row_keys)
         self.line_height = median([cell.line.height for cell in self.cells] or [0])

@@ -1,9 +1,17 @@
 """Recognizes the countries whose documents need another date order or imply a currency."""
 
 import re
+from collections.abc import Iterable
+
+from iso4217 import Currency
 
 from raseed.extraction.parsing.layout import Layout
-from raseed.extraction.parsing.scoring import collect_evidence, sum_weights
+from raseed.extraction.parsing.scoring import (
+    FieldValue,
+    collect_evidence,
+    select_candidate,
+    sum_weights,
+)
 from raseed.extraction.parsing.vocabulary.phrases import load_phrases
 
 US_WEIGHTS = {"address": 3.0, "phone": 1.5, "dollar_sign": 1.0, "wording": 1.0, "foreign": -2.5}
@@ -23,6 +31,32 @@ US_WORDING = load_phrases("regions", "united_states")
 FOREIGN_WORDING = load_phrases("regions", "outside_united_states")
 SAUDI_TAX_NO_PATTERN = re.compile(r"(?<![0-9])3[0-9]{13}3(?![0-9])")
 
+REGION_WEIGHTS = {"tax_no": 4.0, "phone": 2.8, "location": 2.5, "three_decimals": 1.0}
+CALLING_CODE_BY_CURRENCY = {
+    "SAR": 966,
+    "AED": 971,
+    "KWD": 965,
+    "BHD": 973,
+    "OMR": 968,
+    "QAR": 974,
+    "JOD": 962,
+}
+TAX_NO_PATTERN_BY_CURRENCY = {
+    "SAR": SAUDI_TAX_NO_PATTERN,
+    "AED": re.compile("10[0-9]{12}3"),
+    "BHD": re.compile("2[0-9]{13}2"),
+    "OMR": re.compile("OM[0-9]{10}"),
+}
+DECIMALS_PATTERN = re.compile(r"(?<![0-9.])[0-9]+\.([0-9]{2,3})(?![0-9.%])")
+
+
+def find_regional_currency(
+    layout: Layout, vendor_tax_no: str, codes: Iterable[str] = CALLING_CODE_BY_CURRENCY
+) -> FieldValue[str] | None:
+    """Return the one of `codes` whose country the document is likeliest from, or else the first."""
+    evidence_by_code = {code: _collect_evidence(layout, vendor_tax_no, code) for code in codes}
+    return select_candidate(evidence_by_code, REGION_WEIGHTS)
+
 
 def is_from_united_states(layout: Layout) -> bool:
     evidence = collect_evidence(
@@ -33,3 +67,15 @@ def is_from_united_states(layout: Layout) -> bool:
         foreign=FOREIGN_WORDING.occurs_in(layout.key),
     )
     return sum_weights(evidence, US_WEIGHTS) > 0
+
+
+def _collect_evidence(layout: Layout, vendor_tax_no: str, code: str) -> set[str]:
+    tax_no_pattern = TAX_NO_PATTERN_BY_CURRENCY.get(code)
+    phone_pattern = rf"(?:[+(]|\b00 ?){CALLING_CODE_BY_CURRENCY[code]}(?:[-) ]*[0-9]){{8,10}}\b"
+    decimal_counts = set(map(len, DECIMALS_PATTERN.findall(layout.text)))
+    return collect_evidence(
+        tax_no=bool(tax_no_pattern and tax_no_pattern.fullmatch(vendor_tax_no)),
+        phone=re.search(phone_pattern, layout.text) is not None,
+        location=load_phrases("locations", code).occurs_in(layout.key),
+        three_decimals=decimal_counts == {Currency(code).exponent} == {3},
+    )

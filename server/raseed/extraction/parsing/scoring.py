@@ -42,11 +42,24 @@ def select_candidate(
     """Return the candidate with the highest score; the first one wins a tie."""
     if not evidence_by_value:
         return None
-    scores = {value: sum_weights(names, weights) for value, names in evidence_by_value.items()}
-    best_value = max(scores, key=scores.__getitem__)
-    denominator = sum(math.exp(score) for score in (*scores.values(), NO_CANDIDATE_SCORE))
-    confidence = min(math.exp(scores[best_value]) / denominator, MAX_PRINT_CONFIDENCE)
-    return FieldValue(best_value, confidence, tuple(sorted(evidence_by_value[best_value])))
+    best_value = max(
+        evidence_by_value, key=lambda value: sum_weights(evidence_by_value[value], weights)
+    )
+    return score_candidate(best_value, evidence_by_value, weights)
+
+
+def score_candidate(
+    value: Value, evidence_by_value: Mapping[Value, Set[str]], weights: Mapping[str, float]
+) -> FieldValue[Value]:
+    evidence = evidence_by_value[value]
+    scores = (sum_weights(names, weights) for names in evidence_by_value.values())
+    denominator = sum(math.exp(score) for score in (*scores, NO_CANDIDATE_SCORE))
+    confidence = min(math.exp(sum_weights(evidence, weights)) / denominator, MAX_PRINT_CONFIDENCE)
+    return FieldValue(value, confidence, tuple(sorted(evidence)))
+
+
+def get_confident_value(field: FieldValue[Value] | None) -> Value | None:
+    return field.value if field and field.is_confident else None
 
 
 def sum_weights(evidence: Set[str], weights: Mapping[str, float]) -> float:

@@ -24,7 +24,7 @@ from raseed.extraction.parsing.parties import Party, find_labelled_party, is_buy
 from raseed.extraction.parsing.scoring import (
     FieldValue,
     collect_evidence,
-    select_candidate,
+    score_candidate,
     sum_weights,
 )
 from raseed.extraction.parsing.text import count_digits, has_arabic_letters
@@ -54,7 +54,12 @@ WEIGHTS = {
     "generic": -5.0,
     "lowercase": -1.5,
     "unreliable_text": -2.0,
+    "unconfirmed_spelling": -2.2,
+    "competitor_in_domain_name": -1.5,
+    "competing_legal_name": -3.0,
 }
+SPELLING_EVIDENCE = frozenset({"legal_form", "business_type", "repeated", "in_domain_name"})
+SELLER_EVIDENCE = frozenset({"seller_label", "at_top", "largest", "in_domain_name"})
 BUSINESS_TYPES = load_phrases("vendors", "business_type")
 SALESPERSON_LABELS = load_phrases("document", "salesperson")
 FOOTER_ROW_COUNT = 6
@@ -63,6 +68,7 @@ MIN_COMPETITOR_SCORE = 2.4
 MAX_COMPETITOR_SIMILARITY = 70
 MIN_SAME_NAME_SIMILARITY = 87
 MIN_COMPARABLE_LENGTH = 3
+MIN_SPELLING_CONFIDENCE = 0.95
 
 
 def find_vendor_name(
@@ -84,9 +90,12 @@ def find_vendor_name(
         for name in names
         if scores[name] >= MIN_COMPETITOR_SCORE and _is_competitor(name, best_name)
     ]
-    return select_candidate(
-        {name.text: evidence_by_name[name] for name in (*competitors, best_name)}, WEIGHTS
+    competitor_evidence = {item for name in competitors for item in evidence_by_name[name]}
+    evidence_by_name[best_name] |= _collect_counterevidence(
+        best_name, evidence_by_name[best_name], competitor_evidence
     )
+    evidence_by_text = {name.text: evidence_by_name[name] for name in (*competitors, best_name)}
+    return score_candidate(best_name.text, evidence_by_text, WEIGHTS)
 
 
 def is_company_name(text: str, company_name: str | None) -> bool:
@@ -169,6 +178,20 @@ def _add_repetition_evidence(layout: Layout, evidence_by_name: dict[Name, set[st
                 ),
                 repeated=document_words.count(f" {name.key} ") > 1,
             )
+
+
+def _collect_counterevidence(
+    name: Name, evidence: set[str], competitor_evidence: set[str]
+) -> set[str]:
+    """Return evidence that lowers the confidence of the chosen `name` without replacing it."""
+    is_uncertain = any(cell.line.confidence < MIN_SPELLING_CONFIDENCE for cell in name.cells)
+    return collect_evidence(
+        unconfirmed_spelling=is_uncertain and evidence.isdisjoint(SPELLING_EVIDENCE),
+        competitor_in_domain_name="in_domain_name" in competitor_evidence - evidence,
+        competing_legal_name=(
+            "legal_form" in competitor_evidence and evidence.isdisjoint(SELLER_EVIDENCE)
+        ),
+    )
 
 
 def _is_above_tagline_and_address(layout: Layout, name: Name) -> bool:

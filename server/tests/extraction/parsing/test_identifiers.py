@@ -15,6 +15,11 @@ INVOICE_NO_CASES = {
     "by its prefix": (["INV-2026-17"], "INV-2026-17"),
     "Arabic": (["88 | رقم الطلب", "٤١٧٠ | رقم الفاتورة"], "4170"),
     "misread Arabic label": (["4170 | رفم الغاتىرة"], "4170"),
+    "prefix before a space": (["Invoice No: A 12345"], "A 12345"),
+    "prefix in its own cell": (["Receipt No | CS 12345"], "CS 12345"),
+    "prefix after an Arabic label": (["رقم الفاتورة: A 12345"], "A 12345"),
+    "uppercase label": (["INVOICE NO 12345"], "12345"),
+    "uppercase label of three words": (["INVOICE REF NO 12345"], "12345"),
     "phone number": (["Tel No: 0112345678"], None),
 }
 TAX_NO_CASES = {

@@ -68,8 +68,16 @@ def test_print_selects_the_alternative_date():
     assert parse_rows(["Date: 05/03/2026"], einvoice).invoice_date == date(2026, 3, 5)
 
 
-def test_qr_code_determines_the_order_of_day_and_month():
-    result = parse_rows(["Date: 03/04/2026"], EINVOICE)
+@pytest.mark.parametrize("printed_date", ["03/04/2026", "26/03/04"])
+def test_qr_code_determines_the_order_of_day_month_and_year(printed_date):
+    result = parse_rows([f"Invoice date: {printed_date}"], EINVOICE)
+
+    assert (result.invoice_date, result.warnings) == (date(2026, 3, 4), [])
+
+
+@pytest.mark.parametrize("stated_date", [date(2000, 1, 1), date(2020, 1, 1)])
+def test_placeholder_date_in_the_qr_code_is_replaced_by_the_print(stated_date):
+    result = parse_rows(["Date: 04/03/2026"], replace(EINVOICE, invoice_date=stated_date))
 
     assert (result.invoice_date, result.warnings) == (date(2026, 3, 4), [])
 

@@ -23,6 +23,14 @@ CASES = {
     ),
     "salesperson": (["تموينات الغدير", "البائع: سالم"], "تموينات الغدير"),
     "buyer label without a colon": (["اسم العميل شركة البناء الحديث"], None),
+    "another name in the domain": (
+        ["Harbor Point", "418 Alder Street", "www.marigold.com", "Marigold Market", "0112345678"],
+        None,
+    ),
+    "addressee and another legal name": (
+        ["Invoice", "Page 1", "Account No", "Orchid Works Ltd", *TOTAL_ROWS, "Juniper Tools Ltd"],
+        None,
+    ),
     "only a branch": (["فرع الدرعية", "هاتف 0112345678"], None),
     "only a buyer": (["Invoice", "Bill To", "Orchid Works Ltd"], None),
     "only labels": (["Invoice", "Item | Unit Price | Amount"], None),
@@ -44,6 +52,15 @@ def test_company_is_never_the_vendor():
 
 def test_name_with_low_ocr_confidence_is_not_prefilled():
     assert read_prefilled_value(["Mxrigqld", *TOTAL_ROWS], "vendorName", confidence=0.6) is None
+
+
+@pytest.mark.parametrize(
+    ("footer", "expected_name"), [("Thank you", None), ("www.marigold.com", "Marigold")]
+)
+def test_uncertain_spelling_needs_confirmation(footer, expected_name):
+    rows = ["Marigold", "418 Alder Street", *TOTAL_ROWS, footer]
+
+    assert read_prefilled_value(rows, "vendorName", confidence=0.9) == expected_name
 
 
 @pytest.mark.parametrize("name", ["Orchid Hardware Co", "Aspen General Contracting Co"])

@@ -1,6 +1,7 @@
 import os
 import subprocess
 import sys
+from datetime import date
 
 import numpy as np
 import pytest
@@ -92,6 +93,27 @@ def test_reads_the_qr_code_of_a_text_pdf():
     pdf.image(draw_qr_code(), 400, 60, 80)
 
     assert extract_fields(encode_pdf(pdf)).source == "qr"
+
+
+def test_second_invoice_in_a_pdf_is_ignored_with_its_qr_code():
+    pdf = create_pdf()
+    write_rows(
+        pdf,
+        [
+            ("Juniper Tools Ltd", ""),
+            ("Invoice No: 4170", ""),
+            ("Date: 2026-02-17", ""),
+            ("VAT 15%", "6.00"),
+            ("Total", "46.00"),
+        ],
+    )
+    pdf.add_page()
+    write_rows(pdf)
+    pdf.image(draw_qr_code(), 400, 60, 80)
+
+    fields = extract_core_fields(encode_pdf(pdf))
+
+    assert fields == ("Juniper Tools Ltd", date(2026, 2, 17), "6.00", "46.00")
 
 
 def test_embedded_xml_takes_precedence_over_the_print():
