@@ -17,6 +17,23 @@ export type AppRuntime = {
   stop: () => void;
 };
 
+/** Changes during a refetch share one more refetch, so reads do not crowd out a batch's writes. */
+function createQueryInvalidator(queryClient: QueryClient): () => void {
+  let isRefetching = false;
+  let hasNewChange = false;
+
+  return async () => {
+    hasNewChange = true;
+    if (isRefetching) return;
+    isRefetching = true;
+    while (hasNewChange) {
+      hasNewChange = false;
+      await queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY });
+    }
+    isRefetching = false;
+  };
+}
+
 /** Starts the sync engine, and connects its callbacks to the query cache and the atoms. */
 export async function createAppRuntime(
   services: SyncServices,
@@ -36,8 +53,7 @@ export async function createAppRuntime(
   });
 
   const engine = await createSyncEngine(services, {
-    onDataChange: () =>
-      void queryClient.invalidateQueries({ queryKey: DATABASE_QUERY_KEY }),
+    onDataChange: createQueryInvalidator(queryClient),
     onSessionChange: (session) =>
       store.set(sessionAtom, (previous) => replaceEqualDeep(previous, session)),
     onSettingsChange: (settings) => store.set(settingsAtom, settings),

@@ -112,7 +112,7 @@ export async function startSessionManager(
       ...DEFAULT_SETTINGS,
       language: settingsStore.getSettings().language,
     };
-    await database.write(deleteAllRows);
+    await deleteAllRows(database);
     session = undefined;
     reportSession();
     callbacks.onStatusChange({ lastSyncAt: null, isStale: false });

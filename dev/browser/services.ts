@@ -17,6 +17,10 @@ import { pickers } from "./pickers";
 import { switches } from "./switches";
 
 export async function createBrowserServices(): Promise<Services> {
+  const sqlConnection = createSqlConnection();
+  // A browser's SQLite has no shared memory, so its write-ahead log needs this mode.
+  await sqlConnection.execute("PRAGMA locking_mode = EXCLUSIVE", []);
+
   const apiUrl =
     localStorage.getItem(API_URL_STORAGE_KEY) ??
     process.env.EXPO_PUBLIC_API_URL;
@@ -53,7 +57,7 @@ export async function createBrowserServices(): Promise<Services> {
       setItem: async (key, value) => localStorage.setItem(key, value),
       deleteItem: async (key) => localStorage.removeItem(key),
     },
-    sqlConnection: createSqlConnection(),
+    sqlConnection,
     systemSettings: { open: async () => openDevicePanel() },
     TabBar: FakeTabBar,
   };

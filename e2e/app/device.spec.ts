@@ -3,7 +3,7 @@ import { expect } from "@playwright/test";
 import { SAMPLE_RECEIPTS } from "@/dev/samples/receipts";
 import { renderReceipt } from "@/dev/samples/render-receipt";
 
-import { test } from "../support/app-fixture";
+import { PROJECT_NAME, test } from "../support/app-fixture";
 
 // A JPEG APP1 segment whose only EXIF tag is orientation 6: rotate 90° clockwise.
 const EXIF_SEGMENT = Buffer.from(
@@ -83,4 +83,41 @@ test("the camera's explanation disappears once access is allowed", async ({
   await app.setSwitches({ isCameraDenied: false });
 
   await expect(app.getMessage("capture.camera.denied")).toBeHidden();
+});
+
+/** Leaves the app, which releases SQLite's files, and searches their bytes for `text`. */
+async function isInDatabaseFiles(page, text) {
+  await page.goto(new URL("/samples/index.json", page.url()).href);
+  return page.evaluate(async (searchText) => {
+    const handles = [await navigator.storage.getDirectory()];
+    for (const handle of handles) {
+      if (handle.kind === "directory") {
+        handles.push(...(await Array.fromAsync(handle.values())));
+      } else if ((await (await handle.getFile()).text()).includes(searchText)) {
+        return true;
+      }
+    }
+    return false;
+  }, text);
+}
+
+test("sign-out leaves no record in the database's files", async ({
+  app,
+  openAdvance,
+  page,
+  previewUrl,
+}) => {
+  await openAdvance();
+  expect(await isInDatabaseFiles(page, PROJECT_NAME)).toBe(true);
+  await page.goto(previewUrl);
+
+  await app.selectTab("settings.title");
+  await app.getButton("settings.signOut").click();
+  await app.confirmDialog("settings.signOut");
+  // The token is the last thing that a sign-out deletes.
+  await page.waitForFunction(
+    () => !Object.keys(localStorage).some((key) => key.includes("token")),
+  );
+
+  expect(await isInDatabaseFiles(page, PROJECT_NAME)).toBe(false);
 });
