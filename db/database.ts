@@ -37,9 +37,6 @@ export async function openDatabase(
   mutexesByConnection.set(connection, mutex);
 
   await mutex.runExclusive(async () => {
-    // A commit then syncs one file once, instead of a journal and the database.
-    await executor.run(sql`PRAGMA journal_mode = WAL`);
-    await executor.run(sql`PRAGMA synchronous = FULL`);
     // Without this pragma, wiped rows stay readable in the file's free pages.
     await executor.run(sql`PRAGMA secure_delete = ON`);
     // 16 MiB: the indexes of a first sync with 10,000 expenses outgrow the default of 2.

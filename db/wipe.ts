@@ -1,16 +1,8 @@
-import { sql } from "drizzle-orm";
-
-import type { Database } from "./database";
+import type { Executor } from "./database";
 import * as schema from "./schema";
 
-export async function deleteAllRows(database: Database): Promise<void> {
-  await database.write(async (executor) => {
-    for (const table of Object.values(schema)) {
-      await executor.delete(table);
-    }
-  });
-  // The write-ahead log keeps earlier versions of the deleted rows until it is truncated.
-  await database.read((executor) =>
-    executor.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`),
-  );
+export async function deleteAllRows(executor: Executor): Promise<void> {
+  for (const table of Object.values(schema)) {
+    await executor.delete(table);
+  }
 }

@@ -112,7 +112,7 @@ export async function startSessionManager(
       ...DEFAULT_SETTINGS,
       language: settingsStore.getSettings().language,
     };
-    await deleteAllRows(database);
+    await database.write(deleteAllRows);
     session = undefined;
     reportSession();
     callbacks.onStatusChange({ lastSyncAt: null, isStale: false });

@@ -18,8 +18,10 @@ import { switches } from "./switches";
 
 export async function createBrowserServices(): Promise<Services> {
   const sqlConnection = createSqlConnection();
-  // A browser's SQLite has no shared memory, so its write-ahead log needs this mode.
+  // Creating and syncing files is slow in a browser, and the preview need not survive a power cut.
   await sqlConnection.execute("PRAGMA locking_mode = EXCLUSIVE", []);
+  await sqlConnection.execute("PRAGMA journal_mode = TRUNCATE", []);
+  await sqlConnection.execute("PRAGMA synchronous = OFF", []);
 
   const apiUrl =
     localStorage.getItem(API_URL_STORAGE_KEY) ??
