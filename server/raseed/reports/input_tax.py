@@ -13,14 +13,13 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from raseed.errors import FieldErrorCode, ValidationFailedError
 from raseed.models import Advance, Employee, ExpenseStatus, Submission
-from raseed.reports.context import ReportContext
+from raseed.reports.context import FETCH_ROW_COUNT, ReportContext
 from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
 
 AnyRow = Row[*tuple[Any, ...]]
 
 # A worksheet ends at row 1,048,576.
 MAX_INVOICE_COUNT = 1_048_000
-FETCH_ROW_COUNT = 500
 
 # By label key, in column order.
 COLUMN_WIDTHS = {

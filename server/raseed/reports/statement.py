@@ -9,10 +9,8 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from raseed.errors import NotFoundError
 from raseed.models import Advance, AdvanceStatus, Category, Employee, ExpenseStatus, Submission
-from raseed.reports.context import ReportContext
+from raseed.reports.context import FETCH_ROW_COUNT, ReportContext
 from raseed.reports.sheet import CellValue, Money, ReportSheet, Style
-
-FETCH_ROW_COUNT = 500
 
 # By label key, in column order.
 COLUMN_WIDTHS = {
