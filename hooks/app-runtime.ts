@@ -17,7 +17,7 @@ export type AppRuntime = {
   stop: () => void;
 };
 
-/** Changes during a refetch share one more refetch, so reads do not crowd out a batch's writes. */
+/** Changes during a refetch share one more refetch, so fewer reads delay a batch's writes. */
 function createQueryInvalidator(queryClient: QueryClient): () => void {
   let isRefetching = false;
   let hasNewChange = false;

@@ -18,7 +18,7 @@ import { switches } from "./switches";
 
 export async function createBrowserServices(): Promise<Services> {
   const sqlConnection = createSqlConnection();
-  // Creating and syncing files is slow in a browser, and the preview need not survive a power cut.
+  // Creating and syncing files is slow in a browser, and the preview needs no durability after an OS crash.
   await sqlConnection.execute("PRAGMA locking_mode = EXCLUSIVE", []);
   await sqlConnection.execute("PRAGMA journal_mode = TRUNCATE", []);
   await sqlConnection.execute("PRAGMA synchronous = OFF", []);

@@ -50,7 +50,7 @@ def pause_job(run_job, monkeypatch):
     """A context manager that holds a job inside the runner's function `function_name`."""
 
     @asynccontextmanager
-    async def pause(job_id, function_name="extract_fields", result=EXTRACTION):
+    async def run_until_paused(job_id, function_name="extract_fields", result=EXTRACTION):
         call = BlockingCall(result)
         with monkeypatch.context() as patch:
             patch.setattr(runner, function_name, call)
@@ -62,16 +62,16 @@ def pause_job(run_job, monkeypatch):
             call.is_released.set()
             await job_task
 
-    return pause
+    return run_until_paused
 
 
 @pytest.fixture
 def claim_job(resources):
-    async def claim(job_id):
+    async def claim_lease(job_id):
         async with resources.session_factory() as session:
             return await leases.claim_job(session, job_id)
 
-    return claim
+    return claim_lease
 
 
 @pytest.fixture

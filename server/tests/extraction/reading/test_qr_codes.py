@@ -23,13 +23,13 @@ def blur_code(code):
     return code.filter(ImageFilter.GaussianBlur(3.4))
 
 
-def blot_finder_pattern(code):
-    blotted_code = code.copy()
-    blotted_code.paste("black", (24, 24, 50, 50))
-    return blotted_code
+def occlude_finder_pattern(code):
+    occluded_code = code.copy()
+    occluded_code.paste("black", (24, 24, 50, 50))
+    return occluded_code
 
 
-def bend_paper(code):
+def warp_image(code):
     y, x = np.indices(code.size, np.float32)
     pixels = cv2.remap(
         np.asarray(code),
@@ -55,7 +55,9 @@ def test_reads_a_dense_code_of_two_pixels_a_module():
 
 
 @pytest.mark.parametrize("angle", [0, 90, 180, 270])
-@pytest.mark.parametrize("apply_damage", [spread_ink, blur_code, blot_finder_pattern, bend_paper])
+@pytest.mark.parametrize(
+    "apply_damage", [spread_ink, blur_code, occlude_finder_pattern, warp_image]
+)
 def test_recovers_a_code_that_the_plain_decoder_misses(apply_damage, angle):
     page = draw_page(apply_damage(draw_qr_code()).rotate(angle))
 
